@@ -2,7 +2,8 @@ import { expect, test } from 'vitest';
 
 import { loadEntryTotals } from '@/db/repos/entries-totals';
 import { readRecords } from '@/db/repos/versions';
-import { describeLoggedAs, describeTotals, entryCells } from '@/lib/entries/facts';
+import { entryCells } from '@/lib/entries/cells';
+import { describeLoggedAs, describeTotals } from '@/lib/entries/facts';
 import { localeFor } from '@/lib/text/locale';
 
 import { act, openStore } from '../../test/support/store';

@@ -1,5 +1,4 @@
-import { openMarker } from '@/operations/markers';
-import { openLinks, openRecap } from '@/operations/open-charts';
+import { openLinks, openMarker, openRecap } from '@/operations/open-charts';
 
 import { onTracker } from './tracker-commands';
 import type { Command } from './types';

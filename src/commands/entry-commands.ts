@@ -3,13 +3,15 @@ import { formatContextOf, translate } from '@/context/language';
 import { notify } from '@/context/notices';
 import { readRecords } from '@/db/repos/versions';
 import { inBatches } from '@/lib/collections';
-import { entryCells, entryHeadings, moveTargets } from '@/lib/entries/facts';
+import { entryCells, entryHeadings } from '@/lib/entries/cells';
+import { moveTargets } from '@/lib/entries/facts';
 import { isLoggable } from '@/lib/kinds';
 import { entryTypeOf } from '@/lib/sources/connected';
 import type { MessageKey } from '@/lib/text/problem';
 import { escapeSpreadsheetText, tabSeparated } from '@/lib/text/spreadsheet';
-import { deleteEntriesOperation, openEntry } from '@/operations/logging';
+import { deleteEntriesOperation } from '@/operations/logging';
 import { moveEntriesTo } from '@/operations/move-entries';
+import { openEntry } from '@/operations/open-log';
 import { perform } from '@/operations/perform';
 
 import type { Command, CommandContext } from './types';

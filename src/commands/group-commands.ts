@@ -1,5 +1,6 @@
 import { groupsOf } from '@/lib/trackers/groups';
-import { moveGroupOperation, openGroupEditor, ungroupOperation } from '@/operations/groups';
+import { moveGroupOperation, ungroupOperation } from '@/operations/groups';
+import { openGroupEditor } from '@/operations/navigation';
 import { perform } from '@/operations/perform';
 
 import type { Command, CommandContext } from './types';

@@ -1,7 +1,4 @@
-import { perApp } from '@/context/app';
-import type { PictureUse } from '@/context/pictures';
-import { createEmitter } from '@/lib/async/emitter';
-import type { Tracker } from '@/lib/catalog/types';
+import { trackerPictureOrders, type PictureUse } from '@/context/pictures';
 import type { Services } from '@/platform/types';
 
 import type { Command } from './types';
@@ -9,9 +6,6 @@ import type { Command } from './types';
 const hasShareSheet = ({ viewImage }: Services): boolean => viewImage.copy === null;
 
 const lacksShareSheet = (services: Services): boolean => !hasShareSheet(services);
-
-/** Asks for the image of a tracker that the screen doesn't show. */
-export const trackerPictureOrders = perApp(() => createEmitter<{ tracker: Tracker; use: PictureUse }>());
 
 /** Makes the image of a target that has `pictureHandlers`, or else of its tracker. */
 function imageCommand(use: PictureUse, command: Omit<Command, 'id' | 'when' | 'run'>): Command {

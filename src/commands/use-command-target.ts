@@ -3,7 +3,7 @@ import { useEffect, useRef } from 'react';
 
 import { useApp } from '@/context/app';
 
-import { screenParts, type ScreenPart } from './targets';
+import { screenParts, type ScreenPart } from './screen-parts';
 import type { CommandTarget } from './types';
 
 /** What commands act on while this screen shows and no item has focus. Several parts of a screen may each give one. */

@@ -1,6 +1,11 @@
 import { createContext, use, useEffect, type ReactNode } from 'react';
 import { create } from 'zustand';
 
+import { createEmitter } from '@/lib/async/emitter';
+import type { Tracker } from '@/lib/catalog/types';
+
+import { perApp } from './app';
+
 /** A view as it is to look in an image. It is drawn afresh outside the window, so nothing is scrolled out of it. */
 export interface Picture {
   title: string;
@@ -52,3 +57,6 @@ export function useHoldPicture(loading: boolean): void {
     return () => void holds.delete(hold);
   }, [loading, holds]);
 }
+
+/** Asks for the image of a tracker that the screen doesn't show. */
+export const trackerPictureOrders = perApp(() => createEmitter<{ tracker: Tracker; use: PictureUse }>());

@@ -14,7 +14,7 @@ import { migrate } from './migrations';
 import type { Reader } from './reader';
 import { DEVICE_ID, readLocal, writeLocal } from './repos/local-state';
 import { readResident } from './repos/versions';
-import { Transaction, type Change, type WriteContext } from './transaction';
+import type { Change, Transaction, WriteContext } from './transaction';
 
 /** What listeners learn after each commit, whether it was local or merged from sync. */
 export interface Commit {
@@ -32,6 +32,13 @@ export interface Written<Result> {
   result: Result;
   /** Hand these to `revert` to undo the write. */
   changes: readonly Change[];
+}
+
+/** The code that writes. A start only reads, so this may load after the store has opened. */
+export interface WritePath {
+  Transaction: typeof Transaction;
+  /** Runs the automations that the transaction's logged entries trigger, just before it commits. */
+  followLogged?(tx: Transaction): Promise<void>;
 }
 
 export interface WriteOptions {
@@ -86,6 +93,7 @@ export class Store {
   private constructor(
     private readonly driver: Driver,
     private readonly context: WriteContext,
+    private readonly loadWritePath: () => Promise<WritePath>,
     /** As of the last commit. */
     public catalog: Catalog,
   ) {
@@ -95,7 +103,11 @@ export class Store {
     this.journal = new Journal(driver, (work) => this.enqueue(work));
   }
 
-  static async open(connection: Driver, context: Omit<WriteContext, 'deviceId' | 'signer'>): Promise<Store> {
+  static async open(
+    connection: Driver,
+    context: Omit<WriteContext, 'deviceId' | 'signer'>,
+    loadWritePath: () => Promise<WritePath>,
+  ): Promise<Store> {
     const driver = withProblems(connection);
     if (driver.excludedFile) await attachExcludedFile(driver, driver.excludedFile);
     await migrate(driver);
@@ -109,7 +121,7 @@ export class Store {
     const catalog = catalogWith(EMPTY_CATALOG, await readResident(driver));
     if (driver.excludedFile) await catchUpExcludedFile(driver, { sql: driver, catalog, clock: context.clock });
     const signer = signerFor(deviceId, context.newId().slice(-RUN_ID_LENGTH));
-    return new Store(driver, { ...context, deviceId, signer }, catalog);
+    return new Store(driver, { ...context, deviceId, signer }, loadWritePath, catalog);
   }
 
   read<Result>(work: (reader: Reader) => Promise<Result>): Promise<Result> {
@@ -119,12 +131,13 @@ export class Store {
   /** Commits all of `work` or none of it. Memory changes only after the commit. */
   write<Result>(work: (tx: Transaction) => Promise<Result>, options: WriteOptions = {}): Promise<Written<Result>> {
     return this.enqueue(async () => {
+      const { Transaction, followLogged } = await this.loadWritePath();
       // The first save switches the mode back. Doing it after each bulk job would slow a first sync, which runs many.
       if (!this.isWritingBatches) await this.journal.switchToSaves();
       const tx = new Transaction(this.driver, this.catalog, this.context, options.heldBy ?? null);
       const result = await inTransaction(this.driver, async () => {
         const value = await work(tx);
-        await this.context.followLogged?.(tx);
+        await followLogged?.(tx);
         if (!options.beyondLimit) refusePastTrackerLimit(this.catalog, tx.catalog);
         await tx.recount();
         if (this.driver.excludedFile && tx.changedCount > 0) await markCommit(this.driver);

@@ -38,8 +38,6 @@ export interface WriteContext {
   signer: string;
   newId(): string;
   locale(): Locale;
-  /** Runs the automations that the transaction's logged entries trigger, just before it commits. */
-  followLogged?(tx: Transaction): Promise<void>;
 }
 
 /** What an action writes through. It stamps each version and notes what would undo it. */

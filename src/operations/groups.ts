@@ -1,11 +1,7 @@
-import { router } from 'expo-router';
-
 import { moveGroup, renameGroup } from '@/actions/organize-trackers';
 import { translate } from '@/context/language';
 
 import type { Operation } from './perform';
-
-export const openGroupEditor = (name: string): void => router.push({ pathname: '/group', params: { name } });
 
 export const moveGroupOperation = (name: string, step: -1 | 1): Operation<void> => ({
   name: { key: 'trackers.operations.moveGroup' },

@@ -10,9 +10,9 @@ import type { Message } from '@/lib/text/problem';
 import type { Crypto } from '@/platform/crypto/types';
 
 import { confirmEntry } from './confirm-entry';
-import { openPrefilledLog } from './logging';
 import { logUnlessTicked } from './one-tap';
 import { startPrefilledCheckin } from './open-checkin';
+import { openPrefilledLog } from './open-log';
 import { logSetNow } from './sets';
 
 const SECRET_BYTES = 16;

@@ -1,11 +1,8 @@
-import { router } from 'expo-router';
-
 import { restoreEntry } from '@/actions/deleted';
 import { deleteEntries, editEntry, logEntry, type EntryDraft, type EntryEdit } from '@/actions/entries';
 import { saveExtras } from '@/actions/extras';
 import type { App } from '@/context/app';
 import { formatContextOf, translate } from '@/context/language';
-import { keepPrefill, type LogPrefill } from '@/context/log-prefills';
 import type { ExtraChanges } from '@/lib/attachments/extras';
 import { describeEntry } from '@/lib/entries/describe';
 import { holdsText } from '@/lib/kinds';
@@ -13,17 +10,6 @@ import type { Entry } from '@/lib/records';
 
 import { confirmEntry } from './confirm-entry';
 import { perform, type Operation } from './perform';
-
-export const openQuickLog = (id: string): void => router.push({ pathname: '/log/[id]', params: { id } });
-export const openEntry = (id: string): void => router.push({ pathname: '/entries/[id]', params: { id } });
-
-/** Stands in Quick Log's address for the tracker that the user has yet to pick. */
-export const ANY_TRACKER = 'any';
-
-export function openPrefilledLog(prefill: LogPrefill): void {
-  const key = keepPrefill(prefill);
-  router.push({ pathname: '/log/[id]', params: { id: prefill.trackerId ?? ANY_TRACKER, prefill: key } });
-}
 
 /** The same operation, also saving a form's changes to the extras of its entry or of that entry's check-in. */
 export function withExtras(

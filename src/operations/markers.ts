@@ -1,14 +1,8 @@
-import { router } from 'expo-router';
-
 import { removeMarker, saveMarker } from '@/actions/markers';
 import { translate } from '@/context/language';
 import type { DayMarker, MarkerDraft } from '@/lib/markers';
 
 import type { Operation } from './perform';
-
-/** Opens the marker with that id, or a new one. `tracker` is the one whose figures are shown with it. */
-export const openMarker = (params: { marker?: string; tracker?: string } = {}): void =>
-  router.push({ pathname: '/marker', params });
 
 export const saveMarkerOperation = (draft: MarkerDraft, id?: string): Operation<DayMarker> => ({
   name: { key: id ? 'markers.steps.change' : 'markers.steps.add' },

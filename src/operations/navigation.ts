@@ -37,3 +37,5 @@ export function goToPage(href: Href): void {
 
 /** In a wide window it takes the present page's place. In a narrow one it opens on top, so that Back returns. */
 export const openPage = (href: Href): void => (useLayout.getState().wide ? goToPage(href) : router.navigate(href));
+
+export const openGroupEditor = (name: string): void => router.push({ pathname: '/group', params: { name } });

@@ -4,17 +4,13 @@ import type { App } from '@/context/app';
 import { translate } from '@/context/language';
 import { notify } from '@/context/notices';
 import type { Tracker } from '@/lib/catalog';
-import { oneTapValue, type EntryValue } from '@/lib/entries/rules';
-import { setsOwnTime } from '@/lib/kinds';
+import { oneTapValueOn } from '@/lib/entries/rules';
 import type { Entry } from '@/lib/records';
 import { dayOf, momentNow, noonOf, type Day } from '@/lib/time/days';
 
-import { logOperation, openPrefilledLog, openQuickLog } from './logging';
+import { logOperation } from './logging';
+import { openPrefilledLog, openQuickLog } from './open-log';
 import { perform } from './perform';
-
-/** One tap on a time of day logs the present time, which says nothing of another day. */
-export const oneTapValueOn = (tracker: Tracker, day: Day | undefined, today?: Day): EntryValue | null =>
-  day !== today && setsOwnTime(tracker) ? null : oneTapValue(tracker);
 
 /** Opens Quick Log for an earlier day, or without one for the present. */
 export function openLogOn({ store }: App, { id }: Tracker, day?: Day): void {

@@ -11,3 +11,7 @@ export const openLinks = (id: string): void => router.navigate({ pathname: '/lin
 
 export const openRecap = (of?: ShiftedPeriod): void =>
   router.navigate({ pathname: '/review', params: of && { period: of.period, shift: of.shift } });
+
+/** Opens the marker with that id, or a new one. `tracker` is the one whose figures are shown with it. */
+export const openMarker = (params: { marker?: string; tracker?: string } = {}): void =>
+  router.push({ pathname: '/marker', params });

@@ -7,7 +7,7 @@ import { isCells, recogniseFile } from '@/transfer/recognise';
 
 import { openCheckinFile } from './checkin-files';
 import { previewImport } from './importing';
-import { openPrefilledLog } from './logging';
+import { openPrefilledLog } from './open-log';
 import { openBackupFile } from './restoring';
 
 /** Opens the form or preview that fits what arrived. Nothing is saved until the user says so there. */

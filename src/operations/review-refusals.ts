@@ -12,8 +12,8 @@ import { readWholeSet } from '@/lib/phrases/set-values';
 import type { OutsideLog } from '@/lib/surfaces/outside-log';
 import { describeRefused } from '@/lib/surfaces/refused';
 
-import { openPrefilledLog } from './logging';
 import { startPrefilledCheckin } from './open-checkin';
+import { openPrefilledLog } from './open-log';
 
 function correct(catalog: Catalog, { trackerId, text }: OutsideLog, prefill: LogPrefill): void {
   const checkin = findCheckin(catalog, trackerId);

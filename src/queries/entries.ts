@@ -1,7 +1,4 @@
-import { loadFirstRows, type EntryView } from '@/db/repos/entries';
-import { loadEntryTotals } from '@/db/repos/entries-totals';
 import { loadEntry } from '@/db/repos/entry';
-import { loadEntryCounts } from '@/db/repos/entry-counts';
 import { loadExtras } from '@/db/repos/extras';
 import { loadLatest } from '@/db/repos/latest';
 import { loadReadingBefore } from '@/db/repos/meters';
@@ -9,19 +6,11 @@ import { searchEntries } from '@/db/repos/search';
 import { loadLoggedUnits, loadUnitHistory } from '@/db/repos/unit-history';
 import { EXTRA_TYPES } from '@/lib/attachments/extras';
 
-import { defineQuery, ofTracker, type Reads } from './define';
-
-export const readsOfRows = ({ tracker }: EntryView): Reads => ({
-  trackers: [tracker],
-  types: ['session', ...EXTRA_TYPES],
-});
-export const firstRowsQuery = defineQuery('first rows', loadFirstRows, readsOfRows);
+import { defineQuery, ofTracker } from './define';
 
 export const entryQuery = defineQuery('entry', loadEntry, { types: ['entry'] });
 export const latestQuery = defineQuery('latest', loadLatest, (trackers) => ({ trackers }));
 export const readingBeforeQuery = defineQuery('reading before', loadReadingBefore, ofTracker);
-export const entryTotalsQuery = defineQuery('entry totals', loadEntryTotals, ofTracker);
-export const entryCountsQuery = defineQuery('entry counts', loadEntryCounts, (trackers) => ({ trackers }));
 export const loggedUnitsQuery = defineQuery('logged units', loadLoggedUnits, { trackers: 'all' });
 export const extrasQuery = defineQuery('extras', loadExtras, (ownerId) => ({ types: ownerId ? EXTRA_TYPES : [] }));
 export const entrySearchQuery = defineQuery('entry search', searchEntries, { trackers: 'all' });

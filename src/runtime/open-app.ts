@@ -1,34 +1,12 @@
 import { runChains } from '@/actions/automations/fire';
 import type { App } from '@/context/app';
-import { setLanguage, useLocale } from '@/context/language';
-import { keepPreferencesIn, LANGUAGE, readPreference } from '@/context/preferences';
-import { Store } from '@/db/store';
-import { idMaker } from '@/lib/records/ids';
+import type { WritePath } from '@/db/store';
+import { Transaction } from '@/db/transaction';
 import type { Services } from '@/platform/types';
 
-let loadingWords: Promise<void> | undefined;
-let opening: Promise<App> | undefined;
+import { openToRead } from './open-to-read';
 
-export function loadWords({ preferences, device }: Services): Promise<void> {
-  loadingWords ??= keepPreferencesIn(preferences).then(() => setLanguage(readPreference(LANGUAGE), device.locale()));
-  return loadingWords;
-}
+export const WRITE_PATH: WritePath = { Transaction, followLogged: runChains };
 
-async function openStore({ database, clock, crypto }: Services): Promise<Store> {
-  const newId = idMaker(clock.now, crypto.randomBytes);
-  return Store.open(await database.open(), { clock, newId, locale: useLocale.getState, followLogged: runChains });
-}
-
-/** Screens and background tasks share one open database. After a failure, the next call tries again. */
-export function openApp(services: Services): Promise<App> {
-  opening ??= (async () => {
-    const [store, words] = await Promise.allSettled([openStore(services), loadWords(services)]);
-    if (words.status === 'rejected') throw words.reason;
-    if (store.status === 'fulfilled') return { services, store: store.value, parts: new Map() };
-    opening = undefined;
-    // The window that has the database may change preferences before the next try, such as by turning on the lock.
-    loadingWords = undefined;
-    throw store.reason;
-  })();
-  return opening;
-}
+/** Opens the app whole, for work that has no first screen to hurry for. */
+export const openApp = (services: Services): Promise<App> => openToRead(services, async () => WRITE_PATH);

@@ -3,8 +3,8 @@ import { readErasures } from '@/db/repos/erasures';
 import { readReleasedVersions } from '@/db/repos/versions';
 import { eachPaced } from '@/lib/async/pacer';
 import { idsOf } from '@/lib/collections';
+import { compareVersions } from '@/lib/records/compare-versions';
 import { mergeVersions } from '@/lib/records/merging';
-import { compareVersions } from '@/lib/records/version';
 
 import { readInBatches, type VersionBatch } from './batches';
 import type { SyncContext } from './context';

@@ -6,8 +6,9 @@ import type { Store } from '@/db/store';
 import type { Transaction } from '@/db/transaction';
 import { groupBy, idsOf } from '@/lib/collections';
 import { isRecordType } from '@/lib/records';
+import { compareVersions } from '@/lib/records/compare-versions';
 import { judgeVersions, type Verdict } from '@/lib/records/merging';
-import { compareVersions, erasesContent, type Version } from '@/lib/records/version';
+import { erasesContent, type Version } from '@/lib/records/version';
 
 import { parentsFirst, versionBatch } from './batches';
 import { decodeLine, encodeLine, identify, type TypedVersion } from './record-line';

@@ -1,8 +1,9 @@
 import type { Store } from '@/db/store';
 import { nameUnlessHidden } from '@/lib/catalog/concealment';
 import { deviceIdInFileName, isIgnoredFile, mediaHashIn } from '@/lib/files/folder-names';
+import { compareVersions } from '@/lib/records/compare-versions';
 import { deviceOf } from '@/lib/records/signers';
-import { compareVersions, EMPTY_BODY, fieldsOf, type Version } from '@/lib/records/version';
+import { EMPTY_BODY, fieldsOf, type Version } from '@/lib/records/version';
 import type { SyncFolder } from '@/platform/sync-folder/types';
 
 import { devicesIn } from './devices';

@@ -1,5 +1,6 @@
 import type { Driver } from '@/db/driver';
 import { Store } from '@/db/store';
+import { Transaction } from '@/db/transaction';
 import type { Change } from '@/db/transaction';
 import { idMaker } from '@/lib/records/ids';
 import { localeFor } from '@/lib/text/locale';
@@ -62,7 +63,8 @@ export class Device {
       exec: async (script) => this.step(() => database.exec(script)),
     };
     const clock = { now: () => this.world.time + this.clockError, offsetAt: () => 0 };
-    this.store = await Store.open(driver, { clock, newId: idMaker(clock.now, dice.bytes), locale: () => LOCALE });
+    const context = { clock, newId: idMaker(clock.now, dice.bytes), locale: () => LOCALE };
+    this.store = await Store.open(driver, context, async () => ({ Transaction }));
     const around = async <Result>(call: () => Result) => {
       await this.meanwhile?.();
       return this.step(call);

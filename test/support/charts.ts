@@ -1,8 +1,8 @@
 import { logEntry } from '@/actions/entries';
 import { createTracker } from '@/actions/trackers';
-import { loadChart } from '@/db/repos/charts';
-import { chartModel } from '@/lib/charts';
+import { loadChartOrLink } from '@/db/repos/link-charts';
 import { viewsFor } from '@/lib/charts/types';
+import { chartOrLinkModel } from '@/lib/charts/with-links';
 import { readingText, spokenSummary } from '@/lib/charts/words';
 import { localeFor } from '@/lib/text/locale';
 import { DEFAULT_LOOK } from '@/lib/theme/looks';
@@ -47,7 +47,7 @@ export async function charting(tag = 'en-US') {
     const view = viewsFor(store.catalog, type, trackers[0])[0];
     const request = { type, trackers, view, period: 'month', shift: 0, compact: false, calendar, ...options };
     const context = { ...request, t, locale, theme, catalog: store.catalog };
-    const model = chartModel(context, await store.read((reader) => loadChart(reader, request)));
+    const model = chartOrLinkModel(context, await store.read((reader) => loadChartOrLink(reader, request)));
     if (!model) return null;
     const drawing = model.draw(SIZE);
     return {

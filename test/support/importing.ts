@@ -2,7 +2,7 @@ import { loadSessionPage } from '@/db/repos/sessions';
 import type { Store } from '@/db/store';
 import { optionOf } from '@/lib/catalog/values';
 import { checkinsOf, trackersOf } from '@/lib/checkins/checkins';
-import { exportedValue } from '@/lib/entries/facts';
+import { exportedValue } from '@/lib/entries/cells';
 import { withoutNoise } from '@/lib/numbers/precision';
 import { checkFields } from '@/lib/records/version';
 import { localeFor, type Locale } from '@/lib/text/locale';

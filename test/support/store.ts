@@ -3,7 +3,7 @@ import { createHash, randomInt } from 'node:crypto';
 import { runChains } from '@/actions/automations/fire';
 import type { Driver } from '@/db/driver';
 import { Store } from '@/db/store';
-import type { Transaction } from '@/db/transaction';
+import { Transaction } from '@/db/transaction';
 import { createEmitter } from '@/lib/async/emitter';
 import { idMaker } from '@/lib/records/ids';
 import { localeFor } from '@/lib/text/locale';
@@ -30,12 +30,8 @@ export function openStore({
   locale = 'en-US',
 } = {}) {
   const resolved = localeFor(locale);
-  return Store.open(driver, {
-    clock,
-    newId: idMaker(clock.now, randomBytes),
-    locale: () => resolved,
-    followLogged: runChains,
-  });
+  const context = { clock, newId: idMaker(clock.now, randomBytes), locale: () => resolved };
+  return Store.open(driver, context, async () => ({ Transaction, followLogged: runChains }));
 }
 
 /** Commits one action and gives its result. */

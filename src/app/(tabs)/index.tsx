@@ -1,1 +1,3 @@
-export { DashboardTab as default } from '@/components/dashboard/dashboard-tab';
+import { dashboardPart } from '@/components/dashboard/bundle';
+
+export default dashboardPart('DashboardTab');

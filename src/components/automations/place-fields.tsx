@@ -19,7 +19,7 @@ import { ALL_DAYS } from '@/lib/time/days';
 import { trackersOnShow } from '@/lib/trackers/groups';
 import { formatAmount } from '@/lib/units/format';
 import { obtainPermission } from '@/operations/permissions';
-import { spotsQuery } from '@/queries/charts';
+import { spotsQuery } from '@/queries/spots';
 
 import type { FormPartProps } from './types';
 

@@ -7,7 +7,7 @@ import { useCalendar, useCatalog, useLiveQuery, useT } from '@/hooks';
 import type { Tracker } from '@/lib/catalog';
 import { pairOf } from '@/lib/checkins/pairs';
 import { holdsText, isLoggable } from '@/lib/kinds';
-import { ANY_TRACKER } from '@/operations/logging';
+import { ANY_TRACKER } from '@/operations/open-log';
 import { once } from '@/queries/define';
 import { everyOverview } from '@/queries/overview';
 

@@ -12,8 +12,8 @@ import { useAsShown } from '@/hooks/use-as-shown';
 import { useHasPast } from '@/hooks/use-has-past';
 import type { Tracker } from '@/lib/catalog';
 import type { Catalog } from '@/lib/catalog/types';
-import { chartModel } from '@/lib/charts';
-import type { ChartRequest } from '@/lib/charts/model';
+import { chartModel, type ChartData } from '@/lib/charts';
+import type { ChartContext, ChartModel, ChartRequest } from '@/lib/charts/model';
 import { canSmooth } from '@/lib/charts/moving-average';
 import { describePeriod } from '@/lib/charts/period-words';
 import { completeRequest } from '@/lib/charts/request';
@@ -25,6 +25,7 @@ import { hasFormula } from '@/lib/kinds';
 import { rangeOf, type Calendar, type Period } from '@/lib/time/periods';
 import type { Answer } from '@/queries/cache';
 import { chartQuery } from '@/queries/charts';
+import type { Query } from '@/queries/define';
 
 import { ChartBody } from './chart-body';
 import type { PeriodBarProps } from './period-bar';
@@ -34,7 +35,15 @@ import { useZoom } from './use-zoom';
 
 const PlaceMap = deferred('PlaceMap');
 
-interface ChartProps {
+/** How a chart's numbers are read, and turned into what it draws. */
+export interface ChartSource<Data = unknown> {
+  query(request: ChartRequest): Query<Data, [ChartRequest]>;
+  model(context: ChartContext, data: Data): ChartModel | null;
+}
+
+const USUAL_SOURCE: ChartSource<ChartData> = { query: chartQuery, model: chartModel };
+
+export interface ChartProps {
   type: ChartType;
   /** A comparison takes two. For a streak or a map, an empty list means all trackers. */
   trackers: readonly Tracker[];
@@ -52,6 +61,7 @@ interface ChartProps {
   still?: boolean;
   /** Changes the period. With it, dragging a mouse across the chart zooms. */
   onChange?: PeriodBarProps['onChange'];
+  source?: ChartSource;
 }
 
 const HEIGHTS = { card: 170, narrow: 210, wide: 240 };
@@ -103,6 +113,7 @@ function SmoothButton({ request: { trackers, smoothed = false } }: { request: Ch
 
 interface LiveChartProps extends Pick<ChartProps, 'expectedWidth' | 'onChange'> {
   request: ChartRequest;
+  source: ChartSource;
   height: number;
   still: boolean;
 }
@@ -113,7 +124,7 @@ function useRedrawnLast<Shown extends Answer>(answer: Shown | undefined): Shown 
   return dequal(earlier?.args, answer?.args) ? earlier : answer;
 }
 
-function LiveChart({ request, height, still, expectedWidth, onChange }: LiveChartProps): ReactNode {
+function LiveChart({ request, source, height, still, expectedWidth, onChange }: LiveChartProps): ReactNode {
   const format = useFormatContext();
   const theme = useTheme();
   const [width, measured] = useWidth(expectedWidth);
@@ -123,11 +134,11 @@ function LiveChart({ request, height, still, expectedWidth, onChange }: LiveChar
     wantsTable,
   );
   const { zoomIn, zoomOut } = useZoom(request, onChange);
-  const live = useLiveQuery(chartQuery(request));
+  const live = useLiveQuery(source.query(request));
   // The last chart stays while the next one loads, so stepping through periods doesn't flicker.
   const answer = useRedrawnLast(live.last);
   const context = { ...(answer?.args[0] ?? request), ...format, theme };
-  const model = answer && chartModel(context, answer.data);
+  const model = answer && source.model(context, answer.data);
 
   return (
     <View {...measured} style={styles.clear}>
@@ -203,6 +214,7 @@ export function Chart(props: ChartProps): ReactNode {
   return (
     <LiveChart
       request={request}
+      source={props.source ?? USUAL_SOURCE}
       height={plotHeight}
       expectedWidth={expectedWidth}
       still={still || inPicture}

@@ -21,7 +21,7 @@ import { rangeOf } from '@/lib/time/periods';
 import { openNewTracker } from '@/operations/navigation';
 import { openRecap } from '@/operations/open-charts';
 
-import { Chart } from './chart';
+import { ChartWithLinks } from './chart-with-links';
 import { ChartHeader } from './chart-header';
 import { PeriodBar, TrackerPeriodBar, type PeriodBarProps } from './period-bar';
 import { LaterQuestionButtons } from './question-buttons';
@@ -76,7 +76,7 @@ function ChosenChart({
   return (
     <>
       {wide && figures}
-      <Chart
+      <ChartWithLinks
         type={type}
         view={view}
         trackers={chartedTrackers(choice)}

@@ -5,8 +5,7 @@ import { Button, IconButton, Row } from '@/components/ui';
 import { useT } from '@/hooks';
 import { useHasPast } from '@/hooks/use-has-past';
 import type { Tracker } from '@/lib/catalog';
-import { openMarker } from '@/operations/markers';
-import { openLinks } from '@/operations/open-charts';
+import { openLinks, openMarker } from '@/operations/open-charts';
 
 interface QuestionButtonsProps {
   tracker: Tracker;

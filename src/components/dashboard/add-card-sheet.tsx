@@ -22,7 +22,9 @@ import { trackersOnShow } from '@/lib/trackers/groups';
 import { addCardsOperation } from '@/operations/cards';
 import { goBack } from '@/operations/navigation';
 
-import { CardOffers } from './card-offers';
+import { dashboardPart } from './bundle';
+
+const CardOffers = dashboardPart('CardOffers');
 
 const MOST_WRAPPED_CHIPS = 24;
 

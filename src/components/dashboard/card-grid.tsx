@@ -2,14 +2,13 @@ import type { ReactNode, RefObject } from 'react';
 import { useWindowDimensions, type ScrollView } from 'react-native';
 
 import { openMenu } from '@/commands/run';
+import { withParts } from '@/components/startup/deferred';
 import { Skeleton } from '@/components/ui';
 import { Box } from '@/components/ui/primitives';
 import { Reorderable } from '@/components/ui/reorderable';
 import { useApp } from '@/context/app';
 import { useT } from '@/hooks';
 import { useHeadStart } from '@/hooks/use-head-start';
-import { moveCardOperation } from '@/operations/cards';
-import { perform } from '@/operations/perform';
 
 import { cardTarget } from './card-target';
 import { DashboardCard } from './dashboard-card';
@@ -43,7 +42,7 @@ export function CardGrid({
           <DashboardCard slot={slot} period={period} />
         )
       }
-      onMove={(ids, movedId) => void perform(app, moveCardOperation(ids, movedId))}
+      onMove={(ids, movedId) => withParts((parts) => parts.perform(app, parts.moveCardOperation(ids, movedId)))}
       onHold={({ slot }) => openMenu('onCard', cardTarget(t, slot, period))}
     />
   );

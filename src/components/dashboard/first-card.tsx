@@ -12,7 +12,9 @@ import { spendingCards } from '@/lib/dashboard/split-offers';
 import { trackersOnShow } from '@/lib/trackers/groups';
 import { addCardsOperation } from '@/operations/cards';
 
-import { CardOffers } from './card-offers';
+import { dashboardPart } from './bundle';
+
+const CardOffers = dashboardPart('CardOffers');
 
 export function FirstCard({ addCard }: { addCard(): void }): ReactNode {
   const { t, catalog } = useFormatContext();

@@ -11,7 +11,7 @@ import { evenRows, headedRows, type RowGeometry } from '@/lib/geometry/rows';
 import type { DayRange } from '@/lib/time/days';
 import { queryCache } from '@/queries/cache';
 import type { Query } from '@/queries/define';
-import { firstRowsQuery, readsOfRows } from '@/queries/entries';
+import { firstRowsQuery, readsOfRows } from '@/queries/entry-lists';
 
 import { STICKY } from './browser-grid';
 import { EntryList } from './entry-list';

@@ -13,7 +13,7 @@ import { describeLoggedAs, describeRise, isUnconverted } from '@/lib/entries/fac
 import { isLoggable, setsOwnTime } from '@/lib/kinds';
 import { holdsWholeDays } from '@/lib/sources/connected';
 import { formatTime } from '@/lib/time/format';
-import { openEntry } from '@/operations/logging';
+import { openEntry } from '@/operations/open-log';
 
 import { EntryValue, RepairChip, type EntryProps } from './entry-value';
 

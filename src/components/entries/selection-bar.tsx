@@ -11,7 +11,7 @@ import { themedStyles, useFormatContext, useLiveQuery } from '@/hooks';
 import type { Tracker } from '@/lib/catalog';
 import { describeTotals, moveTargets } from '@/lib/entries/facts';
 import { isLoggable } from '@/lib/kinds';
-import { entryTotalsQuery } from '@/queries/entries';
+import { entryTotalsQuery } from '@/queries/entry-lists';
 
 import { STICKY, STICKY_MARKER } from './browser-grid';
 import type { EntryWindow } from './entry-window';

@@ -9,7 +9,7 @@ import { holdsWholeDays } from '@/lib/sources/connected';
 import { capitalised } from '@/lib/text/letters';
 import { dayOf, type Day } from '@/lib/time/days';
 import { formatDayNear, formatTime } from '@/lib/time/format';
-import { openEntry } from '@/operations/logging';
+import { openEntry } from '@/operations/open-log';
 
 import type { ColumnName, Room } from './columns';
 import { EntryValue, RepairChip, type EntryProps } from './entry-value';

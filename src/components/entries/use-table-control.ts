@@ -10,7 +10,7 @@ import { useNoticeReach } from '@/context/notices';
 import type { ListedEntry, Listing } from '@/db/repos/entries';
 import { isLoggable } from '@/lib/kinds';
 import { clamp } from '@/lib/numbers/clamp';
-import { openEntry } from '@/operations/logging';
+import { openEntry } from '@/operations/open-log';
 
 import { focusInPlace } from './browser-grid';
 import { columnsOf, EDITABLE_COLUMNS, isEditable, type EditableColumn } from './columns';

@@ -24,7 +24,7 @@ import { isQuitting } from '@/lib/goals';
 import { hasFormula, isLoggable } from '@/lib/kinds';
 import { clamp } from '@/lib/numbers/clamp';
 import { ALL_DAYS } from '@/lib/time/days';
-import { entryCountsQuery } from '@/queries/entries';
+import { entryCountsQuery } from '@/queries/entry-lists';
 
 import type { EntryWindow } from './entry-window';
 

@@ -24,7 +24,7 @@ import type { Message } from '@/lib/text/problem';
 import { EXPORT_FORMATS, FORMAT_ICONS } from '@/operations/exporting';
 import { goBack } from '@/operations/navigation';
 import { runExport } from '@/operations/run-export';
-import { entryCountsQuery } from '@/queries/entries';
+import { entryCountsQuery } from '@/queries/entry-lists';
 import type { Report } from '@/transfer/report';
 import { MAX_REPORT_ROWS } from '@/transfer/report/content';
 

@@ -5,8 +5,8 @@ import { Figure } from '@/components/ui';
 import { ListRow, type ListRowProps } from '@/components/ui/list-row';
 import { useLayout } from '@/context/layout';
 import { useCalendar, useFormatContext, useTheme } from '@/hooks';
-import { describeInput } from '@/lib/formulas/describe';
 import type { InputReading } from '@/lib/formulas/headline';
+import { describeInput } from '@/lib/formulas/inputs';
 
 interface InputRowProps extends Pick<ListRowProps, 'detail' | 'style'> {
   input: InputReading;

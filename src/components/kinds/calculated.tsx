@@ -9,7 +9,7 @@ import { Banner } from '@/components/ui';
 import { UnitField } from '@/components/units/unit-field';
 import { useLayout } from '@/context/layout';
 import { useFormatContext } from '@/hooks';
-import { rememberedUnitNotes } from '@/lib/formulas/describe';
+import { rememberedUnitNotes } from '@/lib/formulas/inputs';
 import { suggestFormulaUnit } from '@/lib/formulas/suggest-unit';
 import { FORMULA_DECIMALS } from '@/lib/kinds/calculated';
 import { accessTo } from '@/lib/purchases';

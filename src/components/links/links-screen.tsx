@@ -2,7 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { useCommandTarget } from '@/commands/use-command-target';
-import { Chart } from '@/components/charts/chart';
+import { ChartWithLinks } from '@/components/charts/chart-with-links';
 import { PeriodBar, type PeriodBarProps } from '@/components/charts/period-bar';
 import { ShareButton } from '@/components/share/share-button';
 import { TrackerGone } from '@/components/trackers/tracker-gone';
@@ -106,7 +106,7 @@ function OneLink({ tracker, factor, choice, view: asked }: PageProps & { factor:
   const view = views.find((one) => one === asked) ?? 'sameDay';
   const title = t('dashboard.pair', { first: factor.name, second: tracker.name });
   const content = (
-    <Chart {...choice} type="comparison" view={view} trackers={[factor, tracker]} height={CHART.height} />
+    <ChartWithLinks {...choice} type="comparison" view={view} trackers={[factor, tracker]} height={CHART.height} />
   );
   const picture: Picture = { title, subtitle: describePeriod(format, calendar, choice.period, choice.shift), content };
   useCommandTarget({ handlers: pictureHandlers(picture) });

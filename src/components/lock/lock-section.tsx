@@ -13,7 +13,8 @@ import { usePreference } from '@/context/preferences';
 import { ask } from '@/context/questions';
 import { useT } from '@/hooks';
 import { LOCK_MINUTES, type LockSetting } from '@/lib/lock';
-import { changeLock, confirmOwner, lockAndSay, lockWithSystem, turnOffLock } from '@/operations/lock';
+import { confirmOwner, lockAndSay } from '@/operations/lock';
+import { changeLock, lockWithSystem, turnOffLock } from '@/operations/lock-settings';
 
 import { PinSheet } from './pin-sheet';
 

@@ -5,8 +5,8 @@ import { Button } from '@/components/ui';
 import { Sheet } from '@/components/ui/sheet';
 import { useApp } from '@/context/app';
 import { useT } from '@/hooks';
-import { checkNewPin, LEAST_PIN_DIGITS } from '@/lib/lock';
-import { lockWithPin } from '@/operations/lock';
+import { checkNewPin, LEAST_PIN_DIGITS } from '@/lib/lock/pin';
+import { lockWithPin } from '@/operations/lock-settings';
 
 import { PinField } from './pin-field';
 

@@ -7,12 +7,14 @@ import { useLocale } from '@/context/language';
 import { LOCK, LOCK_ATTEMPTS } from '@/context/lock';
 import { usePreference } from '@/context/preferences';
 import { useT } from '@/hooks';
-import { RESET_WAIT, waitLeft } from '@/lib/lock';
+import { RESET_WAIT } from '@/lib/lock';
+import { waitLeft } from '@/lib/lock/pin';
 import { formatSixtieths } from '@/lib/numbers/sixtieths';
 import type { Message } from '@/lib/text/problem';
 import { momentAt } from '@/lib/time/days';
 import { formatDateAndTime } from '@/lib/time/format';
-import { askForReset, finishReset, unlockWithPin, unlockWithSystem } from '@/operations/lock';
+import { unlockWithSystem } from '@/operations/lock';
+import { askForReset, finishReset, unlockWithPin } from '@/operations/lock-settings';
 
 import { PinField } from './pin-field';
 import { useNow } from './use-now';

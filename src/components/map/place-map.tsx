@@ -10,7 +10,7 @@ import { isLoggable } from '@/lib/kinds';
 import type { DayRange } from '@/lib/time/days';
 import { trackersOnShow } from '@/lib/trackers/groups';
 import { openTrackerEditor } from '@/operations/navigation';
-import { spotsQuery } from '@/queries/charts';
+import { spotsQuery } from '@/queries/spots';
 
 import { SpotMap } from './spot-map';
 import { useAtlas } from './use-atlas';

@@ -9,7 +9,7 @@ import { useCatalog, useT } from '@/hooks';
 import type { Tracker } from '@/lib/catalog';
 import { markersOf, type DayMarker } from '@/lib/markers';
 import { inRange, type DayRange } from '@/lib/time/days';
-import { openMarker } from '@/operations/markers';
+import { openMarker } from '@/operations/open-charts';
 
 import { BeforeAndAfter } from './before-and-after';
 

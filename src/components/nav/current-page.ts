@@ -3,7 +3,7 @@ import { useGlobalSearchParams, usePathname, useSegments } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 
-import { forgetLeftScreens } from '@/commands/targets';
+import { forgetLeftScreens } from '@/commands/screen-parts';
 import { useApp } from '@/context/app';
 import { noteShown, useCurrentPage } from '@/context/current-page';
 import { useLayout } from '@/context/layout';

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { openMenu } from '@/commands/run';
 import { ContextMenu } from '@/components/menus/context-menu';
 import { STOP } from '@/components/menus/marks';
+import { withParts } from '@/components/startup/deferred';
 import { prefetchDetail } from '@/components/trackers/prefetch-detail';
 import { Divider, Icon, IconTile, Text, Touchable } from '@/components/ui';
 import { Box } from '@/components/ui/primitives';
@@ -19,9 +20,7 @@ import { nameKey } from '@/lib/text/names';
 import { listSections, onShow, pinnedTrackers } from '@/lib/trackers/groups';
 import { describeOverview } from '@/lib/trackers/overview';
 import { joinParts } from '@/lib/units/format';
-import { arrangeTrackersOperation } from '@/operations/arrange-trackers';
 import { openTracker } from '@/operations/open-tracker';
-import { perform } from '@/operations/perform';
 
 import { ROW_ICON, SidebarRow } from './sidebar-row';
 
@@ -110,7 +109,9 @@ function Group({ kind, title, trackers, preference }: GroupProps): ReactNode {
         <Reorderable
           items={trackers}
           renderItem={(tracker) => <TrackerLink tracker={tracker} amongPins={amongPins} draggable />}
-          onMove={(ids, movedId) => void perform(app, arrangeTrackersOperation({ kind, ids, movedId }))}
+          onMove={(ids, movedId) =>
+            withParts((parts) => parts.perform(app, parts.arrangeTrackersOperation({ kind, ids, movedId })))
+          }
           onHold={({ id }) => openMenu('onTracker', { trackerId: id, amongPins })}
         />
       )}

@@ -2,7 +2,7 @@ import { sum } from 'd3-array';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Pane } from '@/components/dashboard/bodies/hero';
+import { Pane } from '@/components/dashboard/bodies/pane';
 import { HeroGround } from '@/components/dashboard/hero-ground';
 import { Column, Row, Text } from '@/components/ui';
 import { RADIUS, SHADOW, SPACE } from '@/constants/tokens';

@@ -18,7 +18,7 @@ import { daysIn, inRange } from '@/lib/time/days';
 import { formatDay } from '@/lib/time/format';
 import { withoutShift } from '@/lib/time/shift';
 import { trackersOnShow } from '@/lib/trackers/groups';
-import { openMarker } from '@/operations/markers';
+import { openMarker } from '@/operations/open-charts';
 
 import { RecapHero } from './recap-hero';
 import { RecapPhotos } from './recap-photos';

@@ -51,5 +51,11 @@ export { GroupSheet } from '@/components/trackers/group-sheet';
 export { MergeSheet } from '@/components/trackers/merge-sheet';
 export { EditUnit, NewUnit } from '@/components/units/unit-editor';
 export { WeekScreen } from '@/components/week/week-screen';
+export { arrangeTrackersOperation } from '@/operations/arrange-trackers';
+export { moveCardOperation } from '@/operations/cards';
+export { logInOneTap } from '@/operations/one-tap';
+export { perform } from '@/operations/perform';
+export { hideTrackerOperation, restoreTrackerOperation } from '@/operations/trackers';
+export { WRITE_PATH } from '@/runtime/open-app';
 
 export { Hosts } from './hosts';

@@ -1,21 +1,16 @@
-import { Dimensions } from 'react-native';
-
-import { queriesOf } from '@/components/dashboard/first-answers';
-import { cardsInView } from '@/components/dashboard/use-grid';
+import { loadDashboard } from '@/components/dashboard/bundle';
 import { pageToResume } from '@/components/nav/current-page';
 import { prefetchDetail } from '@/components/trackers/prefetch-detail';
 import { loadIcons } from '@/components/ui';
 import { loadFont } from '@/components/ui/font';
 import type { App } from '@/context/app';
 import { useLocale } from '@/context/language';
-import { PERIOD, readPreference, SHOW_HIDDEN } from '@/context/preferences';
-import { shownCards } from '@/lib/dashboard/cards';
 import { calendarNow } from '@/lib/time/calendar';
 import type { Services } from '@/platform/types';
 import { queryCache } from '@/queries/cache';
 import { everyOverview } from '@/queries/overview';
 import { startLock } from '@/runtime/lock';
-import { loadWords, openApp } from '@/runtime/open-app';
+import { loadWords, openToRead } from '@/runtime/open-to-read';
 
 import { loadParts } from './deferred';
 
@@ -24,27 +19,27 @@ const TRACKERS = /^\/trackers\b/;
 const TRACKER_SHOWN = /^\/trackers(?:\/|\?id=)([\w-]+)/;
 
 const firstPage = (): string => pageToResume() ?? '/';
+const startsOnDashboard = (): boolean => DASHBOARD.test(firstPage());
 
-function prefetchFirstScreen(app: App): void {
+async function prefetchFirstScreen(app: App): Promise<void> {
   const { catalog, clock } = app.store;
   const calendar = calendarNow(catalog, clock, useLocale.getState());
-  const page = { catalog, calendar, period: readPreference(PERIOD) };
-  const cards = DASHBOARD.test(firstPage()) ? shownCards(catalog, readPreference(SHOW_HIDDEN)) : [];
   const tracker = catalog.trackerById.get(TRACKER_SHOWN.exec(firstPage())?.[1] ?? '');
   if (tracker) prefetchDetail(app, tracker);
   everyOverview(app).follow(calendar);
-  void queryCache(app).prefetch(queriesOf(cardsInView(cards, Dimensions.get('window')), page));
+  if (startsOnDashboard()) void queryCache(app).prefetch((await loadDashboard()).firstQueries(catalog, calendar));
 }
 
 async function prepareToDraw(services: Services): Promise<void> {
-  await Promise.allSettled([loadWords(services), loadFont(), loadIcons()]);
-  if (![DASHBOARD, TRACKERS].some((page) => page.test(firstPage()))) loadParts();
+  await Promise.allSettled([loadWords(services), loadFont(), loadIcons(), startsOnDashboard() && loadDashboard()]);
+  if (![DASHBOARD, TRACKERS].some((page) => page.test(firstPage()))) void Promise.allSettled([loadParts()]);
 }
 
 /** Opens the app, and meanwhile loads everything that its first screen will need. */
 export async function start(services: Services): Promise<App> {
-  const [app] = await Promise.all([openApp(services), prepareToDraw(services)]);
+  const opening = openToRead(services, async () => (await loadParts()).WRITE_PATH);
+  const [app] = await Promise.all([opening, prepareToDraw(services)]);
   startLock(app);
-  prefetchFirstScreen(app);
+  await prefetchFirstScreen(app);
   return app;
 }

@@ -16,8 +16,8 @@ import { holdsWholeDays } from '@/lib/sources/connected';
 import { isolated } from '@/lib/text/direction';
 import { clipped } from '@/lib/text/letters';
 import { formatTime } from '@/lib/time/format';
-import { openEntry } from '@/operations/logging';
 import { openSession } from '@/operations/open-checkin';
+import { openEntry } from '@/operations/open-log';
 
 import { ShortList } from './short-list';
 

@@ -14,7 +14,7 @@ import { deletionTime, sortDeletedTrackers } from '@/lib/trackers/deleted';
 import { eraseIfSure } from '@/operations/erase';
 import { restoreTrackerOperation } from '@/operations/trackers';
 import { deletedCheckinCountQuery, deletedEntryCountQuery } from '@/queries/deleted';
-import { entryCountsQuery } from '@/queries/entries';
+import { entryCountsQuery } from '@/queries/entry-lists';
 
 import { DeletedEntries } from './deleted-entries';
 import { DeletedRow } from './deleted-row';

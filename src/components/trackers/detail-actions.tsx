@@ -11,7 +11,7 @@ import type { Tracker } from '@/lib/catalog';
 import { isQuitting } from '@/lib/goals/kinds';
 import { isLoggable } from '@/lib/kinds';
 import { isTimed } from '@/lib/timers';
-import { openQuickLog } from '@/operations/logging';
+import { openQuickLog } from '@/operations/open-log';
 
 export function LogButton({ tracker }: { tracker: Tracker }): ReactNode {
   const t = useT();

@@ -5,7 +5,7 @@ import { TrackerPeriodBar } from '@/components/charts/period-bar';
 import { LaterQuestionButtons } from '@/components/charts/question-buttons';
 import { pageOf } from '@/components/kinds/pages';
 import { MarkerLine, MarkerSections } from '@/components/markers/marker-sections';
-import { deferred, onceLoaded } from '@/components/startup/deferred';
+import { deferred, onceLoaded, withParts } from '@/components/startup/deferred';
 import { Banner, Card, Column } from '@/components/ui';
 import { SPACE } from '@/constants/tokens';
 import { useApp } from '@/context/app';
@@ -16,8 +16,6 @@ import { describePeriod } from '@/lib/charts/period-words';
 import type { DayRange } from '@/lib/time/days';
 import { formatRange } from '@/lib/time/format';
 import { capturesAnything } from '@/lib/trackers/overview';
-import { perform } from '@/operations/perform';
-import { hideTrackerOperation } from '@/operations/trackers';
 
 import { DaysChip } from './days-chip';
 import { GoalProgress } from './goal-progress';
@@ -58,7 +56,7 @@ export function DetailHeader({ tracker, days, shown, isBlank }: DetailHeaderProp
           text={t('trackers.detail.hiddenText')}
           action={{
             label: t('trackers.commands.unhide'),
-            onPress: () => void perform(app, hideTrackerOperation(tracker, false)),
+            onPress: () => withParts((parts) => parts.perform(app, parts.hideTrackerOperation(tracker, false))),
           }}
         />
       )}

@@ -5,6 +5,7 @@ import { openMenu } from '@/commands/run';
 import { ContextMenu } from '@/components/menus/context-menu';
 import { NO_STOP } from '@/components/menus/marks';
 import { ScreenOnly } from '@/components/share/screen-only';
+import { withParts } from '@/components/startup/deferred';
 import { Card, Column, IconButton, ListCard } from '@/components/ui';
 import { Reorderable } from '@/components/ui/reorderable';
 import { Section } from '@/components/ui/section';
@@ -13,9 +14,7 @@ import { useApp } from '@/context/app';
 import { useLayout } from '@/context/layout';
 import { useT } from '@/hooks';
 import type { ListSection } from '@/lib/trackers/groups';
-import { arrangeTrackersOperation } from '@/operations/arrange-trackers';
-import { openGroupEditor } from '@/operations/groups';
-import { perform } from '@/operations/perform';
+import { openGroupEditor } from '@/operations/navigation';
 
 import { TrackerRowContent } from './row-content';
 import { TrackerRow } from './tracker-row';
@@ -75,7 +74,11 @@ export function TrackerSection({ scrollRef, rowsReached, headStart, ...props }: 
           />
         )
       }
-      onMove={(ids, movedId) => void perform(app, arrangeTrackersOperation({ kind: props.section.kind, ids, movedId }))}
+      onMove={(ids, movedId) =>
+        withParts((parts) =>
+          parts.perform(app, parts.arrangeTrackersOperation({ kind: props.section.kind, ids, movedId })),
+        )
+      }
       onHold={(tracker) => openMenu('onTracker', { trackerId: tracker.id })}
       scrollRef={scrollRef}
     />

@@ -15,7 +15,7 @@ import type { Tracker } from '@/lib/catalog';
 import { describeTracker } from '@/lib/trackers/describe';
 import { mergeCandidates, mergeCaution, mergeProblem, twinOf } from '@/lib/trackers/merging';
 import { goBack } from '@/operations/navigation';
-import { entryCountsQuery } from '@/queries/entries';
+import { entryCountsQuery } from '@/queries/entry-lists';
 
 const close = (): void => goBack('/trackers');
 

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
 import { runCommand } from '@/commands/run';
+import { withParts } from '@/components/startup/deferred';
 import { Icon, Touchable } from '@/components/ui';
 import { Box } from '@/components/ui/primitives';
 import { ProgressRing } from '@/components/ui/progress-ring';
@@ -11,13 +12,13 @@ import { themedStyles, useCalendar, useFormatContext, useTheme } from '@/hooks';
 import { useIsTiming } from '@/hooks/use-timers';
 import type { Tracker } from '@/lib/catalog';
 import { listedName } from '@/lib/checkins/pairs';
+import { oneTapValueOn } from '@/lib/entries/rules';
 import type { Judgement } from '@/lib/goals/judge';
 import { isQuitting } from '@/lib/goals/kinds';
 import { isTicked, progressInPlay } from '@/lib/goals/status';
 import { measureOf } from '@/lib/kinds';
 import { isTimed } from '@/lib/timers';
 import { describeOneTap, progressColor } from '@/lib/trackers/overview';
-import { logInOneTap, oneTapValueOn } from '@/operations/one-tap';
 
 const DISC = 36;
 
@@ -54,7 +55,7 @@ export function OneTapButton({ tracker, judgement, style }: OneTapButtonProps): 
     : {
         label: ticked ? format.t('today.ticked', { name }) : logLabel,
         command: amount ? 'tracker.logDefault' : 'tracker.log',
-        onPress: () => void logInOneTap(app, tracker, day === today ? undefined : day),
+        onPress: () => withParts((parts) => parts.logInOneTap(app, tracker, day === today ? undefined : day)),
       };
   return (
     <Touchable {...action} pressedScale={0.9} style={[styles.round, style]}>

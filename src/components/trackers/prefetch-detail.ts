@@ -9,7 +9,7 @@ import { calendarNow } from '@/lib/time/calendar';
 import { rangeOf, type Period } from '@/lib/time/periods';
 import { queryCache } from '@/queries/cache';
 import { chartQuery, keptDaysQuery, seriesQuery } from '@/queries/charts';
-import { firstRowsQuery } from '@/queries/entries';
+import { firstRowsQuery } from '@/queries/entry-lists';
 
 /** Fetches the figures, chart and first rows of a tracker's page, so that it can be drawn whole at once. */
 export function prefetchDetail(app: App, tracker: Tracker, period: Period = readPreference(PERIOD), shift = 0): void {

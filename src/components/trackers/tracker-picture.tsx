@@ -1,14 +1,13 @@
 import { useEffect, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 
-import { trackerPictureOrders } from '@/commands/image-commands';
 import { Chart } from '@/components/charts/chart';
 import type { PeriodBarProps } from '@/components/charts/period-bar';
 import { pageOf } from '@/components/kinds/pages';
 import { MarkerSections, useMarkersIn } from '@/components/markers/marker-sections';
 import { useApp } from '@/context/app';
 import { useLayout } from '@/context/layout';
-import { orderPicture, useInPicture, type Picture } from '@/context/pictures';
+import { orderPicture, trackerPictureOrders, useInPicture, type Picture } from '@/context/pictures';
 import { PERIOD, readPreference } from '@/context/preferences';
 import { useCalendar, useFormatContext } from '@/hooks';
 import type { Tracker } from '@/lib/catalog/types';

@@ -4,7 +4,6 @@ import type { ChartData } from '@/lib/charts';
 import type { ChartRequest } from '@/lib/charts/model';
 import { leadInOf } from '@/lib/charts/moving-average';
 import { comparableSpans, timelineOf } from '@/lib/charts/timeline';
-import { showsLink } from '@/lib/charts/types';
 import { hasFormula, isLoggable, kindOf, measureOf, scaleTopOf } from '@/lib/kinds';
 import { binningFor, histogramOf, type Binning, type Histogram } from '@/lib/stats/histogram';
 import { streakBasesFor } from '@/lib/stats/streaks';
@@ -16,7 +15,6 @@ import { loadVerdicts } from './day-history';
 import { loadBins, loadHours } from './distributions';
 import { loadHistoryRange } from './history-range';
 import { withLatest } from './latest';
-import { loadLinksBetween } from './links';
 import { loadManySeries, loadSeries } from './series';
 import { loadSplit } from './splits';
 import { loadStreak } from './streaks';
@@ -64,11 +62,7 @@ const LOADERS: Record<ChartRequest['type'], Loader> = {
   },
 
   async comparison(reader, request, range) {
-    const { trackers, view } = request;
-    if (showsLink(view)) {
-      const links = await loadLinksBetween(reader, trackers[0], trackers[1], range, request.calendar);
-      return { form: 'link', links: links.filter(({ lag }) => lag === Number(view === 'nextDay')) };
-    }
+    const { trackers } = request;
     const timeline = timelineOf(request, trackers, range);
     const series = await loadManySeries(reader, trackers, timeline.ranges);
     const pair = await Promise.all(trackers.map((tracker, side) => withLatest(reader, tracker, series[side])));
@@ -102,15 +96,20 @@ const loadSplitChart: Loader = async (reader, request, range) => {
   return { form: 'split', split, timeline, parts: await loadSplit(reader, split, timeline.ranges) };
 };
 
-/** All the numbers of one chart. All time runs from the first entry, and is at least a week. */
-export async function loadChart(reader: Reader, request: ChartRequest): Promise<ChartData> {
-  const { type, trackers, period, shift, calendar } = request;
-  const load = request.split ? loadSplitChart : LOADERS[type];
-  if (period !== 'all') return load(reader, request, rangeOf(period, calendar.today, calendar.weekStart, shift));
+/** All time runs from the first entry, and is at least a week. */
+export async function loadChartRange(reader: Reader, request: ChartRequest): Promise<DayRange> {
+  const { trackers, period, shift, calendar } = request;
+  if (period !== 'all') return rangeOf(period, calendar.today, calendar.weekStart, shift);
   const { from, to } = await loadHistoryRange(
     reader,
     trackers.length > 0 ? trackers : reader.catalog.trackers.filter(isLoggable),
     calendar.today,
   );
-  return load(reader, request, { from: Math.min(from, to - 6), to });
+  return { from: Math.min(from, to - 6), to };
+}
+
+/** All the numbers of one chart. */
+export async function loadChart(reader: Reader, request: ChartRequest): Promise<ChartData> {
+  const load = request.split ? loadSplitChart : LOADERS[request.type];
+  return load(reader, request, await loadChartRange(reader, request));
 }

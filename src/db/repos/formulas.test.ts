@@ -5,7 +5,7 @@ import { duplicateTracker, mergeTrackers } from '@/actions/combine-trackers';
 import { deleteTracker, eraseTrackers, restoreTracker } from '@/actions/deleted';
 import { createTracker, editTracker } from '@/actions/trackers';
 import { describeAggregate } from '@/lib/entries/describe';
-import { describeInput, rememberedUnitNotes } from '@/lib/formulas/describe';
+import { describeInput, rememberedUnitNotes } from '@/lib/formulas/inputs';
 import { buildFormula } from '@/lib/formulas/read';
 import { referenceTo } from '@/lib/formulas/references';
 import { formulaText } from '@/lib/formulas/text';

@@ -1,9 +1,9 @@
 import { IN_LIST } from '@/db/driver';
 import type { Reader } from '@/db/reader';
 import type { Tracker } from '@/lib/catalog/types';
+import { STARS } from '@/lib/kinds/rating';
 import { UNDONE } from '@/lib/records/version';
 import type { LoggedValue, LoggedValues } from '@/lib/trackers/kind-change';
-import { STARS } from '@/lib/trackers/rules';
 
 import { loadUnitHistory } from './unit-history';
 

@@ -5,7 +5,6 @@ import { splitRange } from '@/lib/time/periods';
 import { comparisonModel, type ComparisonData } from './comparison';
 import { distributionModel, type DistributionData } from './distribution';
 import { heatmapModel, type HeatmapData } from './heatmap';
-import { linkModel, type LinkData } from './link';
 import { withMarkers } from './markers';
 import type { ChartContext, ChartModel } from './model';
 import { pairModel } from './pair';
@@ -19,7 +18,6 @@ export type ChartData =
   | ({ form: 'split' } & SplitData)
   | ({ form: 'streak' } & StreakData)
   | ({ form: 'comparison' } & ComparisonData)
-  | ({ form: 'link' } & LinkData)
   | ({ form: 'values' } & DistributionData)
   | { form: 'weekday'; days: Bucket[] }
   | { form: 'hour'; hours: Totals[] }
@@ -37,8 +35,6 @@ function plainModel(context: ChartContext, data: ChartData): ChartModel | null {
       return streakModel(context, data);
     case 'comparison':
       return comparisonModel(context, data);
-    case 'link':
-      return linkModel(context, data);
     case 'values':
       return distributionModel(context, data);
     case 'weekday':

@@ -1,20 +1,17 @@
 import type { Catalog, Tracker } from '@/lib/catalog';
-import { asMeant, entryValue, meantUnitId, optionOf } from '@/lib/catalog/values';
-import { hasSetting, isLoggable, kindOf, measureOf } from '@/lib/kinds';
-import { editableNumber } from '@/lib/numbers/format';
+import { asMeant, entryValue } from '@/lib/catalog/values';
+import { hasSetting, isLoggable, measureOf } from '@/lib/kinds';
 import { compareValues } from '@/lib/numbers/precision';
 import type { Entry } from '@/lib/records';
 import { averageOf, sumOf, type Bucket, type Totals } from '@/lib/stats/totals';
 import type { FormatContext } from '@/lib/text/format-context';
-import type { Translate } from '@/lib/text/problem';
-import { escapeSpreadsheetText } from '@/lib/text/spreadsheet';
-import { wallTime, type Day } from '@/lib/time/days';
+import type { Day } from '@/lib/time/days';
 import { describeDay } from '@/lib/time/describe';
 import { formatDayNear } from '@/lib/time/format';
-import { withSize } from '@/lib/units/describe';
 import { formatAmount, joinParts, unitLabel } from '@/lib/units/format';
+import { withSize } from '@/lib/units/sizes';
 
-import { describeAggregate, describeEntry, numberParts } from './describe';
+import { describeAggregate, numberParts } from './describe';
 
 /** In a unit that doesn't convert to its tracker's, and so left out of totals. */
 export const isUnconverted = (catalog: Catalog, tracker: Tracker, entry: Entry): boolean =>
@@ -82,34 +79,4 @@ export function describeDayHeading(format: FormatContext, day: Day, today: Day):
 export function describeDayTotal(format: FormatContext, tracker: Tracker, { value }: Bucket): string {
   const amount = describeAggregate(format, tracker, value);
   return value !== null && measureOf(tracker) === 'average' ? format.t('table.average', { amount }) : amount;
-}
-
-/** An entry's value as files hold it: in the unit that it was logged in, and with an option's label for its id. */
-export function exportedValue(tracker: Tracker, entry: Entry): number | boolean | string | null {
-  if (entry.value !== null) return kindOf(tracker).exported(entry.value);
-  return optionOf(tracker, entry.optionId)?.label ?? entry.color ?? entry.text;
-}
-
-/** The headings of `entryCells` and of the tracker's name after them, by which an import knows copied entries. */
-export const entryHeadings = (t: Translate): string[] =>
-  (['date', 'time', 'value', 'unit', 'note', 'tracker'] as const).map((column) => t(`table.columns.${column}`));
-
-/** Date, time, value, unit and note, written so that a spreadsheet of this region reads each as what it is. */
-export function entryCells(format: FormatContext, tracker: Tracker, entry: Entry): string[] {
-  const { catalog, locale } = format;
-  const [date, time] = new Date(wallTime(entry)).toISOString().split('T');
-  const inTrackerUnit = entryValue(catalog, tracker, entry);
-  const unit = catalog.units.get(inTrackerUnit === null ? meantUnitId(catalog, entry) : tracker.unitId);
-  const exported = exportedValue(tracker, asMeant(catalog, entry));
-  const value =
-    typeof exported === 'number'
-      ? editableNumber(inTrackerUnit ?? exported, locale)
-      : escapeSpreadsheetText(describeEntry(format, tracker, entry));
-  return [
-    date,
-    time.slice(0, 5),
-    value,
-    unit ? escapeSpreadsheetText(unitLabel(unit, locale)) : '',
-    escapeSpreadsheetText(entry.note ?? ''),
-  ];
 }

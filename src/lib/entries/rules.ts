@@ -1,10 +1,11 @@
 import type { Catalog, Tracker } from '@/lib/catalog';
 import { amountIn } from '@/lib/catalog/values';
 import { isQuitting } from '@/lib/goals/kinds';
-import { hasSetting, isLoggable, kindOf } from '@/lib/kinds';
+import { hasSetting, isLoggable, kindOf, setsOwnTime } from '@/lib/kinds';
 import type { Entry } from '@/lib/records';
 import type { Locale } from '@/lib/text/locale';
 import type { Message } from '@/lib/text/problem';
+import type { Day } from '@/lib/time/days';
 
 /** What was logged. Each kind of tracker uses its own field and leaves the others null. */
 export type EntryValue = Pick<Entry, 'value' | 'unitId' | 'optionId' | 'color' | 'text'>;
@@ -41,3 +42,7 @@ export function valueProblem(
   if (!isLoggable(tracker)) return { key: 'entries.problem.readOnly', params: { tracker: tracker.name } };
   return kindOf(tracker).check(logged, tracker, { catalog, locale });
 }
+
+/** One tap on a time of day logs the present time, which says nothing of another day. */
+export const oneTapValueOn = (tracker: Tracker, day: Day | undefined, today?: Day): EntryValue | null =>
+  day !== today && setsOwnTime(tracker) ? null : oneTapValue(tracker);

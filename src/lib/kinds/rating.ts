@@ -9,6 +9,8 @@ import type { Message } from '@/lib/text/problem';
 import { DEFAULTS } from './defaults';
 import type { Kind } from './types';
 
+export const STARS = { fewest: 2, most: 10 };
+
 const DRAWN_STARS = new RegExp('^([*★⭐]+)☆*$');
 const STARS_WORD = / ?(?:stars?|estrellas?)$/i;
 

@@ -6,7 +6,7 @@ import { correctSession, logSession } from '@/actions/sessions';
 import { changeSetting } from '@/actions/settings';
 import { loadSeries } from '@/db/repos/series';
 import { DAY_START } from '@/lib/catalog/settings';
-import { describeInput } from '@/lib/formulas/describe';
+import { describeInput } from '@/lib/formulas/inputs';
 import { suggestFormulaUnit } from '@/lib/formulas/suggest-unit';
 import { planLogLink } from '@/lib/incoming/log-link';
 import { readDate } from '@/lib/phrases/log-dates';

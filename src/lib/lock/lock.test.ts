@@ -2,7 +2,8 @@ import { expect, test } from 'vitest';
 
 import { DAY } from '@/lib/time/days';
 
-import { checkNewPin, NO_ATTEMPTS, waitLeft } from '.';
+import { NO_ATTEMPTS } from '.';
+import { checkNewPin, waitLeft } from './pin';
 
 test('the wait grows with each wrong PIN, up to an hour, and a clock set back never adds to it', () => {
   const after = (failures, now = DAY) => waitLeft({ ...NO_ATTEMPTS, failures, failedAt: DAY }, now) / 1000;

@@ -1,10 +1,11 @@
 import { groupBy } from '@/lib/collections';
 
+import { compareVersions } from './compare-versions';
 import { compareSignatures, digestOf, partIn, standingContent, type Edit, type History, type Part } from './history';
 import { hasHistory, readHistory, versionWith } from './history-format';
 import type { RecordType } from './index';
 import { MERGE_RULES, partsOf } from './merge-rules';
-import { compareVersions, isReadable, order, type Version } from './version';
+import { isReadable, order, type Version } from './version';
 
 /**
  * Different things can have one signature if a device and its copy both write a record whole. Any rule settles that.

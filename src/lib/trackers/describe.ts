@@ -3,7 +3,7 @@ import { planFacts } from '@/lib/goals/words';
 import { kindOf } from '@/lib/kinds';
 import type { FormatContext } from '@/lib/text/format-context';
 import { capitalised } from '@/lib/text/letters';
-import { withSize } from '@/lib/units/describe';
+import { withSize } from '@/lib/units/sizes';
 
 /** What tells a tracker from others in a list: "Kilograms", or "Yes/no · 3 times a week". */
 export function describeTracker(format: FormatContext, tracker: Tracker): string {

@@ -6,6 +6,7 @@ import { formulaProblem } from '@/lib/formulas/rules';
 import { goalKindOf } from '@/lib/goals/kinds';
 import type { PlanApplies } from '@/lib/goals/plans';
 import { hasFormula, hasSetting, styleFor, takesAmounts } from '@/lib/kinds';
+import { STARS } from '@/lib/kinds/rating';
 import { compareValues } from '@/lib/numbers/precision';
 import type { Fields } from '@/lib/records';
 import type { Amount } from '@/lib/records/fields';
@@ -16,8 +17,6 @@ import type { FieldMessages, Message } from '@/lib/text/problem';
 import { unitProblems, unitsWith, type UnitDraft } from '@/lib/units/custom';
 import { limitsOf } from '@/lib/units/shown';
 import type { UnitTable } from '@/lib/units/types';
-
-export const STARS = { fewest: 2, most: 10 };
 export const OPTIONS = { fewest: 2, most: 50 };
 
 export interface OptionDraft {

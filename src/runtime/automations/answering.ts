@@ -11,7 +11,8 @@ import { oneTapValue } from '@/lib/entries/rules';
 import { todayOf } from '@/lib/time/calendar';
 import { dayOf, type Moment } from '@/lib/time/days';
 import { describeDay } from '@/lib/time/describe';
-import { logOperation, openPrefilledLog } from '@/operations/logging';
+import { logOperation } from '@/operations/logging';
+import { openPrefilledLog } from '@/operations/open-log';
 import { perform } from '@/operations/perform';
 import type { ReminderAnswer } from '@/platform/reminders/types';
 

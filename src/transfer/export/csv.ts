@@ -4,7 +4,7 @@ import { loadSessionsOf, notesOf } from '@/db/repos/exports';
 import type { Tracker } from '@/lib/catalog';
 import { amountIn, asMeant, offeredOptions } from '@/lib/catalog/values';
 import { findCheckin } from '@/lib/checkins/checkins';
-import { exportedValue } from '@/lib/entries/facts';
+import { exportedValue } from '@/lib/entries/cells';
 import { hasSetting, hasSource, scaleTopOf, stylesFor } from '@/lib/kinds';
 import { editableNumber } from '@/lib/numbers/format';
 import { withoutNoise } from '@/lib/numbers/precision';

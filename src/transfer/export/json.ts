@@ -7,7 +7,7 @@ import type { Store } from '@/db/store';
 import { living, type Tracker } from '@/lib/catalog';
 import { asMeant } from '@/lib/catalog/values';
 import { idsOf } from '@/lib/collections';
-import { exportedValue } from '@/lib/entries/facts';
+import { exportedValue } from '@/lib/entries/cells';
 import { formulaText } from '@/lib/formulas/text';
 import { pausesOf } from '@/lib/goals/plans';
 import { hasSetting, isLocalOnly } from '@/lib/kinds';

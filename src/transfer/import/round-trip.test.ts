@@ -8,7 +8,7 @@ import { logSession } from '@/actions/sessions';
 import { createTracker, editTracker } from '@/actions/trackers';
 import { editUnit } from '@/actions/units';
 import { pageEntries } from '@/db/repos/exports';
-import { entryCells, entryHeadings } from '@/lib/entries/facts';
+import { entryCells, entryHeadings } from '@/lib/entries/cells';
 import { localeFor } from '@/lib/text/locale';
 import { escapeSpreadsheetText, tabSeparated } from '@/lib/text/spreadsheet';
 import { ALL_DAYS, DAY } from '@/lib/time/days';

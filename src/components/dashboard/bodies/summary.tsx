@@ -23,7 +23,8 @@ import { joinParts } from '@/lib/units/format';
 import { summaryQuery } from '@/queries/charts';
 
 import { Headline } from './headline';
-import { CardColumn, CardHeader, PassThrough, UnderHeader } from './parts';
+import { CardColumn, CardHeader, UnderHeader } from './parts';
+import { PassThrough } from './pass-through';
 import type { CardBodyProps, CardPage } from './types';
 
 const WIDTH_FOR_BUTTON_IN_HEADER = 190;

@@ -17,7 +17,8 @@ import { formatDay } from '@/lib/time/format';
 import { describeLastTime } from '@/lib/trackers/overview';
 import { joinParts } from '@/lib/units/format';
 
-import { CardHeader, PassThrough } from './parts';
+import { CardHeader } from './parts';
+import { PassThrough } from './pass-through';
 import type { CardBodyProps } from './types';
 
 const ROWS = { medium: 3, large: 6 };

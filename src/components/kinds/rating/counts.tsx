@@ -7,9 +7,9 @@ import { themedStyles, useFormatContext, useLiveQuery, useTheme } from '@/hooks'
 import type { Tracker } from '@/lib/catalog';
 import { starsOf } from '@/lib/catalog/values';
 import { NO_NUMBER } from '@/lib/entries/describe';
+import { STARS } from '@/lib/kinds/rating';
 import { formatNumber } from '@/lib/numbers/format';
 import type { DayRange } from '@/lib/time/days';
-import { STARS } from '@/lib/trackers/rules';
 import { binsQuery } from '@/queries/charts';
 
 export function RatingCounts({ tracker, range }: { tracker: Tracker; range: DayRange }): ReactNode {

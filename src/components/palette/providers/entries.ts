@@ -3,7 +3,7 @@ import { entryParts } from '@/lib/entries/describe';
 import type { Entry } from '@/lib/records';
 import { excerptOf, holdsWords, type Found } from '@/lib/text/search';
 import { describeWhen } from '@/lib/time/describe';
-import { openEntry } from '@/operations/logging';
+import { openEntry } from '@/operations/open-log';
 
 export const MOST_ENTRIES = 30;
 

@@ -1,7 +1,8 @@
 import { kindOf } from '@/lib/kinds';
+import { STARS } from '@/lib/kinds/rating';
 import { capitalised } from '@/lib/text/letters';
 import { nameKey } from '@/lib/text/names';
-import { OPTIONS, STARS } from '@/lib/trackers/rules';
+import { OPTIONS } from '@/lib/trackers/rules';
 
 import { closing, type Line } from './line';
 import { knownUnit } from './unit-words';

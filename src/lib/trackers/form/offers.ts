@@ -11,8 +11,8 @@ import type { FormatContext } from '@/lib/text/format-context';
 import { capitalised, firstFew } from '@/lib/text/letters';
 import { typeOfMetric } from '@/lib/topics/metrics';
 import type { MetricType } from '@/lib/topics/types';
-import { withSize } from '@/lib/units/describe';
 import { formatAmount } from '@/lib/units/format';
+import { withSize } from '@/lib/units/sizes';
 
 import { previewFormat } from './describe';
 import { checkForm, previewOf, type CheckedForm } from './draft';

@@ -3,12 +3,12 @@ import { dequal } from 'dequal';
 import type { Tracker } from '@/lib/catalog/types';
 import { starsOf } from '@/lib/catalog/values';
 import { hasSetting } from '@/lib/kinds';
+import { STARS } from '@/lib/kinds/rating';
 import { plainLine, type Part } from '@/lib/phrases/tracker-line';
 import { MOST_READINGS, readingAs, readingsOf, type TrackerReading } from '@/lib/phrases/tracker-readings';
 import type { LineContext } from '@/lib/phrases/tracker/line';
 import { guessFrom } from '@/lib/topics/guess';
 import { isYesNo, metricKey, PLAIN_NUMBER, typeOfMetric, type Metric } from '@/lib/topics/metrics';
-import { STARS } from '@/lib/trackers/rules';
 
 import { checkForm, type CheckedForm } from './draft';
 import { metricOfDraft } from './metric-types';

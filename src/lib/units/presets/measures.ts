@@ -1,73 +1,56 @@
-import {
-  convert,
-  type Area,
-  type Data,
-  type Energy,
-  type Length,
-  type Mass,
-  type Pressure,
-  type Time,
-  type Volume,
-} from 'convert';
-
 import type { Unit } from '@/lib/units/types';
 
 import { presets } from './define';
-
-const meters = (unit: Length): number => convert(1, unit).to('m');
-const grams = (unit: Mass): number => convert(1, unit).to('g');
-const millilitres = (unit: Volume): number => convert(1, unit).to('mL');
-const seconds = (unit: Time): number => convert(1, unit).to('s');
-const joules = (unit: Energy): number => convert(1, unit).to('J');
-const pascals = (unit: Pressure): number => convert(1, unit).to('Pa');
-const squareMeters = (unit: Area): number => convert(1, unit).to('m2');
-const bytes = (unit: Data): number => convert(1, unit).to('B');
 
 const US: Partial<Unit> = { variant: 'us', regions: ['US', 'PR'] };
 const UK: Partial<Unit> = { variant: 'uk', regions: ['GB', 'IE', 'CA', 'AU', 'NZ'] };
 const METRIC: Partial<Unit> = { variant: 'metric' };
 
 // Smaller measures are taken from the gallon, so that 16 cups are exactly one.
-const US_GALLON = millilitres('gallon');
-const UK_GALLON = millilitres('imperial gallon');
+const US_GALLON = 3785.411784;
+const UK_GALLON = 4546.09;
+const FOOT = 0.3048;
+const MILE = 1609.344;
+const NAUTICAL_MILE = 1852;
 const MM_OF_MERCURY = 133.322387415;
 
+// Sizes are in seconds, meters, grams, milliliters, °C, joules, m/s, pascals, m² and bytes.
 // If units share a name, the first is the default unless another one lists the user's region.
 export const MEASURES: Unit[] = [
   ...presets('time', [
-    ['min', 'min', 'minute', 'minuto', seconds('min'), 'mins,m'],
-    ['h', 'h', 'hour', 'hora', seconds('h'), 'hr,hrs,hs'],
+    ['min', 'min', 'minute', 'minuto', 60, 'mins,m'],
+    ['h', 'h', 'hour', 'hora', 3600, 'hr,hrs,hs'],
     ['s', 's', 'second', 'segundo', 1, 'sec,secs,seg'],
-    ['ms', 'ms', 'millisecond', 'milisegundo', seconds('ms')],
-    ['day', null, 'day', 'día', seconds('day'), 'd'],
-    ['week', null, 'week', 'semana', seconds('week'), 'wk,wks'],
+    ['ms', 'ms', 'millisecond', 'milisegundo', 0.001],
+    ['day', null, 'day', 'día', 86_400, 'd'],
+    ['week', null, 'week', 'semana', 604_800, 'wk,wks'],
   ]),
   ...presets('length', [
-    ['km', 'km', 'kilometer', 'kilómetro', meters('km'), 'kilometre,kilometres,kms,k'],
-    ['mi', 'mi', 'mile', 'milla', meters('mi')],
+    ['km', 'km', 'kilometer', 'kilómetro', 1000, 'kilometre,kilometres,kms,k'],
+    ['mi', 'mi', 'mile', 'milla', MILE],
     ['m', 'm', 'meter', 'metro', 1, 'metre,metres,mts'],
-    ['cm', 'cm', 'centimeter', 'centímetro', meters('cm'), 'centimetre,centimetres,cms'],
-    ['mm', 'mm', 'millimeter', 'milímetro', meters('mm'), 'millimetre,millimetres'],
-    ['ft', 'ft', 'foot|feet', 'pie', meters('ft'), "'"],
-    ['in', 'in', 'inch|inches', 'pulgada', meters('in'), `",'',feet and inches`],
-    ['yd', 'yd', 'yard', 'yarda', meters('yd'), 'yds'],
-    ['nmi', 'nmi', 'nautical mile', 'milla náutica|millas náuticas', meters('nmi')],
+    ['cm', 'cm', 'centimeter', 'centímetro', 0.01, 'centimetre,centimetres,cms'],
+    ['mm', 'mm', 'millimeter', 'milímetro', 0.001, 'millimetre,millimetres'],
+    ['ft', 'ft', 'foot|feet', 'pie', FOOT, "'"],
+    ['in', 'in', 'inch|inches', 'pulgada', 0.0254, `",'',feet and inches`],
+    ['yd', 'yd', 'yard', 'yarda', 0.9144, 'yds'],
+    ['nmi', 'nmi', 'nautical mile', 'milla náutica|millas náuticas', NAUTICAL_MILE],
   ]),
   ...presets('mass', [
-    ['kg', 'kg', 'kilogram', 'kilogramo', grams('kg'), 'kilo,kilos,kgs'],
-    ['lb', 'lb', 'pound', 'libra', grams('lb'), 'lbs'],
+    ['kg', 'kg', 'kilogram', 'kilogramo', 1000, 'kilo,kilos,kgs'],
+    ['lb', 'lb', 'pound', 'libra', 453.59237, 'lbs'],
     ['g', 'g', 'gram', 'gramo', 1, 'gr,grs,gramme,grammes'],
-    ['mg', 'mg', 'milligram', 'miligramo', grams('mg')],
-    ['mcg', 'mcg', 'microgram', 'microgramo', grams('microgram'), 'µg,μg,ug'],
-    ['oz', 'oz', 'ounce', 'onza', grams('oz')],
-    ['st', 'st', 'stone|stone', 'stone', grams('stone')],
-    ['t', 't', 'tonne', 'tonelada', grams('tonne'), 'metric ton,metric tons'],
+    ['mg', 'mg', 'milligram', 'miligramo', 0.001],
+    ['mcg', 'mcg', 'microgram', 'microgramo', 1e-6, 'µg,μg,ug'],
+    ['oz', 'oz', 'ounce', 'onza', 28.349523125],
+    ['st', 'st', 'stone|stone', 'stone', 6350.29318],
+    ['t', 't', 'tonne', 'tonelada', 1e6, 'metric ton,metric tons'],
   ]),
   ...presets('volume', [
     ['ml', 'ml', 'milliliter', 'mililitro', 1, 'millilitre,millilitres,cc,mls'],
-    ['l', 'L', 'liter', 'litro', millilitres('L'), 'litre,litres,lt,lts,ltr'],
-    ['cl', 'cl', 'centiliter', 'centilitro', millilitres('cL'), 'centilitre,centilitres'],
-    ['dl', 'dl', 'deciliter', 'decilitro', millilitres('dL'), 'decilitre,decilitres'],
+    ['l', 'L', 'liter', 'litro', 1000, 'litre,litres,lt,lts,ltr'],
+    ['cl', 'cl', 'centiliter', 'centilitro', 10, 'centilitre,centilitres'],
+    ['dl', 'dl', 'deciliter', 'decilitro', 100, 'decilitre,decilitres'],
     ['glass', null, 'glass|glasses', 'vaso', 250],
     ['cup', null, 'cup', 'taza', 250, 'metric cup,metric cups', METRIC],
     ['cup_us', null, 'cup', 'taza', US_GALLON / 16, 'us cup,us cups', US],
@@ -116,8 +99,8 @@ export const MEASURES: Unit[] = [
     ['tsp_us', 'tsp', 'teaspoon', 'cucharadita', US_GALLON / 768, 'us tsp', US],
     ['tbsp', 'tbsp', 'tablespoon', 'cucharada', 15, 'cda,metric tbsp', METRIC],
     ['tbsp_us', 'tbsp', 'tablespoon', 'cucharada', US_GALLON / 256, 'us tbsp', US],
-    ['m3', 'm³', 'cubic meter', 'metro cúbico|metros cúbicos', millilitres('m3'), 'm3,cubic metre,cubic metres'],
-    ['ft3', 'ft³', 'cubic foot|cubic feet', 'pie cúbico|pies cúbicos', millilitres('cubic foot'), 'ft3,cu ft'],
+    ['m3', 'm³', 'cubic meter', 'metro cúbico|metros cúbicos', 1e6, 'm3,cubic metre,cubic metres'],
+    ['ft3', 'ft³', 'cubic foot|cubic feet', 'pie cúbico|pies cúbicos', 28_316.846592, 'ft3,cu ft'],
   ]),
   ...presets('temperature', [
     [
@@ -137,15 +120,15 @@ export const MEASURES: Unit[] = [
       'f,℉,fahrenheit,farenheit,degrees f,degrees,grados,°',
       { offset: -160 / 9, regions: ['US', 'PR'] },
     ],
-    ['kelvin', 'K', 'kelvin', 'kelvin|kelvin', 1, '', { offset: convert(0, 'K').to('C') }],
+    ['kelvin', 'K', 'kelvin', 'kelvin|kelvin', 1, '', { offset: -273.15 }],
   ]),
   ...presets('energy', [
     ['kcal', 'kcal', 'calorie', 'caloría', 4184, 'cal,cals,kcals,kilocalorie,kilocalories,kilocaloría,kilocalorías'],
-    ['kj', 'kJ', 'kilojoule', 'kilojulio', joules('kJ')],
+    ['kj', 'kJ', 'kilojoule', 'kilojulio', 1000],
     ['j', 'J', 'joule', 'julio', 1],
-    ['kwh', 'kWh', 'kilowatt-hour', 'kilovatio hora|kilovatios hora', joules('kWh'), 'kilowatt hour,kilowatt hours'],
-    ['wh', 'Wh', 'watt-hour', 'vatio hora|vatios hora', joules('Wh'), 'watt hour,watt hours'],
-    ['mwh', 'MWh', 'megawatt-hour', 'megavatio hora|megavatios hora', joules('MWh')],
+    ['kwh', 'kWh', 'kilowatt-hour', 'kilovatio hora|kilovatios hora', 3.6e6, 'kilowatt hour,kilowatt hours'],
+    ['wh', 'Wh', 'watt-hour', 'vatio hora|vatios hora', 3600, 'watt hour,watt hours'],
+    ['mwh', 'MWh', 'megawatt-hour', 'megavatio hora|megavatios hora', 3.6e9],
     ['btu', 'BTU', 'British thermal unit', 'unidad térmica británica|unidades térmicas británicas', 1055.05585262],
     ['therm', null, 'therm', 'therm', 105_505_585.262],
   ]),
@@ -155,12 +138,12 @@ export const MEASURES: Unit[] = [
       'km/h',
       'kilometer per hour|kilometers per hour',
       'kilómetro por hora|kilómetros por hora',
-      meters('km') / 3600,
+      1000 / 3600,
       'kph,kmh',
     ],
-    ['mph', 'mph', 'mile per hour|miles per hour', 'milla por hora|millas por hora', meters('mi') / 3600, 'mi/h'],
+    ['mph', 'mph', 'mile per hour|miles per hour', 'milla por hora|millas por hora', MILE / 3600, 'mi/h'],
     ['mps', 'm/s', 'meter per second|meters per second', 'metro por segundo|metros por segundo', 1],
-    ['knot', 'kn', 'knot', 'nudo', meters('nmi') / 3600, 'kt,kts'],
+    ['knot', 'kn', 'knot', 'nudo', NAUTICAL_MILE / 3600, 'kt,kts'],
   ]),
   ...presets('pressure', [
     [
@@ -178,30 +161,30 @@ export const MEASURES: Unit[] = [
       'pulgada de mercurio|pulgadas de mercurio',
       MM_OF_MERCURY * 25.4,
     ],
-    ['hpa', 'hPa', 'hectopascal', 'hectopascal|hectopascales', pascals('hPa'), 'mbar,millibar,millibars,milibares'],
-    ['kpa', 'kPa', 'kilopascal', 'kilopascal|kilopascales', pascals('kPa')],
-    ['bar', 'bar', 'bar|bar', 'bar|bares', pascals('bar')],
+    ['hpa', 'hPa', 'hectopascal', 'hectopascal|hectopascales', 100, 'mbar,millibar,millibars,milibares'],
+    ['kpa', 'kPa', 'kilopascal', 'kilopascal|kilopascales', 1000],
+    ['bar', 'bar', 'bar|bar', 'bar|bares', 100_000],
     [
       'psi',
       'psi',
       'pound per square inch|pounds per square inch',
       'libra por pulgada cuadrada|libras por pulgada cuadrada',
-      pascals('psi'),
+      6894.757293168362,
     ],
-    ['atm', 'atm', 'atmosphere', 'atmósfera', pascals('atm')],
+    ['atm', 'atm', 'atmosphere', 'atmósfera', 101_325],
   ]),
   ...presets('area', [
     ['m2', 'm²', 'square meter', 'metro cuadrado|metros cuadrados', 1, 'm2,sqm,square metre,square metres'],
-    ['ft2', 'ft²', 'square foot|square feet', 'pie cuadrado|pies cuadrados', meters('ft') ** 2, 'ft2,sq ft,sqft'],
-    ['ha', 'ha', 'hectare', 'hectárea', squareMeters('hectare')],
-    ['acre', null, 'acre', 'acre', squareMeters('acre')],
+    ['ft2', 'ft²', 'square foot|square feet', 'pie cuadrado|pies cuadrados', FOOT ** 2, 'ft2,sq ft,sqft'],
+    ['ha', 'ha', 'hectare', 'hectárea', 10_000],
+    ['acre', null, 'acre', 'acre', 4046.8564224],
   ]),
   ...presets('data', [
-    ['gb', 'GB', 'gigabyte', 'gigabyte', bytes('GB'), 'gigs,giga,gigas'],
-    ['mb', 'MB', 'megabyte', 'megabyte', bytes('MB'), 'megas'],
-    ['kb', 'kB', 'kilobyte', 'kilobyte', bytes('kilobyte')],
-    ['tb', 'TB', 'terabyte', 'terabyte', bytes('TB'), 'teras'],
-    ['gib', 'GiB', 'gibibyte', 'gibibyte', bytes('GiB')],
+    ['gb', 'GB', 'gigabyte', 'gigabyte', 1e9, 'gigs,giga,gigas'],
+    ['mb', 'MB', 'megabyte', 'megabyte', 1e6, 'megas'],
+    ['kb', 'kB', 'kilobyte', 'kilobyte', 1000],
+    ['tb', 'TB', 'terabyte', 'terabyte', 1e12, 'teras'],
+    ['gib', 'GiB', 'gibibyte', 'gibibyte', 2 ** 30],
     [
       'mbps',
       'Mbps',

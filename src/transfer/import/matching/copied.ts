@@ -2,7 +2,7 @@ import { readInSteps } from '@/db/batches';
 import { readEntriesInMinutes } from '@/db/repos/imports';
 import type { Store } from '@/db/store';
 import { groupBy } from '@/lib/collections';
-import { entryCells } from '@/lib/entries/facts';
+import { entryCells } from '@/lib/entries/cells';
 import { editableNumber } from '@/lib/numbers/format';
 import type { FormatContext } from '@/lib/text/format-context';
 import { onOneLine } from '@/lib/text/spreadsheet';

@@ -1,4 +1,4 @@
-import { entryHeadings } from '@/lib/entries/facts';
+import { entryHeadings } from '@/lib/entries/cells';
 import { CSV_COLUMNS } from '@/transfer/export/csv-format';
 
 import type { Table } from '../tables/find';

@@ -1,6 +1,7 @@
 import { starsOf } from '@/lib/catalog/values';
 import { groupBy } from '@/lib/collections';
 import { takesAmounts } from '@/lib/kinds';
+import { STARS } from '@/lib/kinds/rating';
 import { clamp } from '@/lib/numbers/clamp';
 import { plainLine } from '@/lib/phrases/tracker-line';
 import { metricFor } from '@/lib/phrases/tracker-readings';
@@ -9,7 +10,7 @@ import { freeNameAmong, nameKey, nameProblem } from '@/lib/text/names';
 import { PLAIN_NUMBER, type Metric } from '@/lib/topics/metrics';
 import { checkForm } from '@/lib/trackers/form/draft';
 import { newValues } from '@/lib/trackers/form/values';
-import { OPTIONS, STARS, trackerProblems, type OptionDraft, type TrackerDraft } from '@/lib/trackers/rules';
+import { OPTIONS, trackerProblems, type OptionDraft, type TrackerDraft } from '@/lib/trackers/rules';
 import type { UnitChoice } from '@/lib/units/custom';
 import { CARRIED_FIELDS, OWN_UNIT } from '@/transfer/export/csv-format';
 

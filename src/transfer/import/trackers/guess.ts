@@ -1,10 +1,11 @@
 import { hasSetting, kindOf, takesAmounts } from '@/lib/kinds';
+import { STARS } from '@/lib/kinds/rating';
 import { plainLine, readTrackerLine, type TrackerLine } from '@/lib/phrases/tracker-line';
 import { readingsOf } from '@/lib/phrases/tracker-readings';
 import { MAX_NAME_LENGTH } from '@/lib/text/names';
 import { guessFrom, type Guess } from '@/lib/topics/guess';
 import { categoryOf, isYesNo, type Metric, type NameContext } from '@/lib/topics/metrics';
-import { OPTIONS, STARS } from '@/lib/trackers/rules';
+import { OPTIONS } from '@/lib/trackers/rules';
 
 import { digest } from '../digest';
 import { MAX_OPTIONS } from '../limits';

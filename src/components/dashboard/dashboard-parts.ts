@@ -1,0 +1,5 @@
+// Reach these through `bundle.ts` only. Metro moves whatever the other screens import as well into start-up.
+
+export { CardOffers } from './card-offers';
+export { DashboardTab } from './dashboard-tab';
+export { firstQueries } from './first-answers';

@@ -1,0 +1,36 @@
+import type { App } from '@/context/app';
+import { setLanguage, useLocale } from '@/context/language';
+import { keepPreferencesIn, LANGUAGE, readPreference } from '@/context/preferences';
+import { Store, type WritePath } from '@/db/store';
+import { idMaker } from '@/lib/records/ids';
+import type { Services } from '@/platform/types';
+
+let loadingWords: Promise<void> | undefined;
+let opening: Promise<App> | undefined;
+
+export function loadWords({ preferences, device }: Services): Promise<void> {
+  loadingWords ??= keepPreferencesIn(preferences).then(() => setLanguage(readPreference(LANGUAGE), device.locale()));
+  return loadingWords;
+}
+
+async function openStore(
+  { database, clock, crypto }: Services,
+  loadWritePath: () => Promise<WritePath>,
+): Promise<Store> {
+  const newId = idMaker(clock.now, crypto.randomBytes);
+  return Store.open(await database.open(), { clock, newId, locale: useLocale.getState }, loadWritePath);
+}
+
+/** Screens and background tasks share one open database. After a failure, the next call tries again. */
+export function openToRead(services: Services, loadWritePath: () => Promise<WritePath>): Promise<App> {
+  opening ??= (async () => {
+    const [store, words] = await Promise.allSettled([openStore(services, loadWritePath), loadWords(services)]);
+    if (words.status === 'rejected') throw words.reason;
+    if (store.status === 'fulfilled') return { services, store: store.value, parts: new Map() };
+    opening = undefined;
+    // The window that has the database may change preferences before the next try, such as by turning on the lock.
+    loadingWords = undefined;
+    throw store.reason;
+  })();
+  return opening;
+}
