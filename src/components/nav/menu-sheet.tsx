@@ -8,8 +8,8 @@ import { SwitchRow } from '@/components/ui/switch';
 import { MENU_DESTINATIONS } from '@/constants/destinations';
 import { useLayout } from '@/context/layout';
 import { setPreference, SHOW_HIDDEN, usePreference } from '@/context/preferences';
-import { useT } from '@/hooks';
-import { useHasWeek } from '@/hooks/use-has-week';
+import { useCatalog, useT } from '@/hooks';
+import { useHasPast } from '@/hooks/use-has-past';
 import { goBack, goToPage } from '@/operations/navigation';
 
 import { useCloseThen } from './use-close-then';
@@ -18,7 +18,7 @@ export function MenuSheet(): ReactNode {
   const t = useT();
   const showHidden = usePreference(SHOW_HIDDEN);
   const { wide } = useLayout();
-  const hasWeek = useHasWeek();
+  const hasWeek = useHasPast(useCatalog().trackers);
   const closeThen = useCloseThen();
   // Beside a sidebar, pages replace each other. On a phone they lie over the tabs.
   const open = (href: Href): void => (wide ? closeThen(() => goToPage(href)) : router.replace(href));
