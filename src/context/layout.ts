@@ -15,7 +15,7 @@ export interface Layout {
   touch: boolean;
   /** A wide window with a mouse, where controls may be smaller than a thumb. */
   dense: boolean;
-  /** A dense window no taller than a laptop's, where a page closes up to show more rows. */
+  /** A wide window no taller than a laptop's or a tablet's on its side, where a page closes up to show more rows. */
   short: boolean;
   /** A small phone, or larger text on any: fields and buttons that usually share a row are stacked. */
   narrow: boolean;
@@ -40,7 +40,7 @@ function measure(): Layout {
     split: width >= WIDTHS.split,
     touch,
     dense: wide && !touch,
-    short: wide && !touch && frame.height / textScale < TALL_WINDOW,
+    short: wide && frame.height / textScale < TALL_WINDOW,
     narrow: width < WIDTHS.narrow,
     cramped: width < WIDTHS.cramped,
     textScale,

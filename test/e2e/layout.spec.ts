@@ -2,7 +2,7 @@ import { openWithSampleData } from './support/dev-panel';
 import { menuRow } from './support/menus';
 import { log } from './support/quick-log';
 import { button, expect, goToSection, group, heading, test } from './support/test';
-import { openTracker } from './support/tracker-list';
+import { openTracker, trackerRow } from './support/tracker-list';
 
 test('the offer to install covers nothing, and a tablet on its side shows Settings @phone', async ({ page }) => {
   await openWithSampleData(page);
@@ -63,4 +63,21 @@ test('a tracker’s menu fits a tablet on its side @phone', async ({ page }) => 
   await expect(menuRow(page, 'Delete Tracker')).toBeInViewport({ ratio: 1 });
   await menuRow(page, 'Organize').tap();
   await expect(menuRow(page, 'Duplicate')).toBeInViewport({ ratio: 1 });
+});
+
+test('a tablet on its side has a tracker’s period on one row, and its entries in view @phone', async ({ page }) => {
+  await page.setViewportSize({ width: 1180, height: 820 });
+  await openWithSampleData(page, '/trackers');
+  for (const name of ['Water', 'Mood', 'Vitamins']) {
+    await trackerRow(page, name).tap();
+    await page.getByRole('radio', { name: 'Month' }).tap();
+    const second = page.getByRole('grid', { name: `${name} entries` }).locator('[aria-rowindex="3"]');
+    await expect(second).toBeInViewport({ ratio: 1 });
+    const [step, period] = [
+      await button(page, 'Previous month').boundingBox(),
+      await page.getByRole('radio', { name: 'Month' }).boundingBox(),
+    ];
+    expect(period.y).toBeLessThan(step.y + step.height / 2);
+    expect((await second.boundingBox()).height).toBeGreaterThanOrEqual(44);
+  }
 });

@@ -46,10 +46,13 @@ function editorFor({ column, ...cell }: EditedCell & { column: EditableColumn })
 }
 
 export function CellEditor(props: EditedCell & { column: EditableColumn }): ReactNode {
-  const { short } = useLayout();
+  const { dense, short } = useLayout();
   return (
     // Keep clicks in the editor or its pickers from reaching the row.
-    <View onMouseDown={(event) => event.stopPropagation()} style={[styles.overCell, short && styles.overLowRow]}>
+    <View
+      onMouseDown={(event) => event.stopPropagation()}
+      style={[styles.overCell, dense && short && styles.overLowRow]}
+    >
       {editorFor(props)}
     </View>
   );

@@ -15,6 +15,6 @@ const LAPTOP_TABLE: RowHeights = { row: 28, heading: 32, footer: 38 };
 /** Rows have fixed heights, so that any of them can be placed without measuring. They grow with the system's text. */
 export function useRowHeights(): RowHeights {
   const { wide, dense, short, textScale: scale } = useLayout();
-  const { row, heading, footer } = short ? LAPTOP_TABLE : dense ? DENSE_TABLE : wide ? TOUCH_TABLE : LIST;
+  const { row, heading, footer } = dense ? (short ? LAPTOP_TABLE : DENSE_TABLE) : wide ? TOUCH_TABLE : LIST;
   return { row: Math.round(row * scale), heading: Math.round(heading * scale), footer: Math.round(footer * scale) };
 }

@@ -3,8 +3,8 @@ import { StyleSheet } from 'react-native';
 
 import { Card, Column, Icon, Row, Text, Touchable } from '@/components/ui';
 import { Section } from '@/components/ui/section';
-import { RADIUS, SPACE } from '@/constants/tokens';
-import { grown } from '@/context/layout';
+import { RADIUS, SPACE, TOUCH_TARGET } from '@/constants/tokens';
+import { grown, useLayout } from '@/context/layout';
 import { useCatalog, useT } from '@/hooks';
 import type { Tracker } from '@/lib/catalog';
 import { markersOf, type DayMarker } from '@/lib/markers';
@@ -23,9 +23,10 @@ interface MarkersProps {
 export const useMarkersIn = ({ tracker, range }: MarkersProps): DayMarker[] =>
   markersOf(useCatalog(), [tracker]).filter(({ day }) => inRange(day, range));
 
-/** The latest marker on one line, for a laptop's window, where the entries need the room. */
+/** The latest marker on one line, for a short window, where the entries need the room. */
 export function MarkerLine({ tracker, range }: MarkersProps): ReactNode {
   const t = useT();
+  const { touch } = useLayout();
   const marker = useMarkersIn({ tracker, range }).at(-1);
   if (!marker) return null;
   return (
@@ -34,7 +35,7 @@ export function MarkerLine({ tracker, range }: MarkersProps): ReactNode {
       accessibilityHint={t('markers.edit')}
       pressedScale={0.985}
       onPress={() => openMarker({ marker: marker.id, tracker: tracker.id })}
-      style={styles.line}
+      style={[styles.line, touch && styles.forThumb]}
     >
       <Icon name="flag" size={14} />
       <Text variant="label" numberOfLines={1} style={styles.label}>
@@ -83,6 +84,7 @@ const styles = StyleSheet.create({
     minHeight: SPACE.xl,
     borderRadius: RADIUS.xs,
   },
+  forThumb: { minHeight: TOUCH_TARGET },
   label: { flexGrow: 1, flexShrink: 1 },
   card: { borderRadius: RADIUS.card },
 });

@@ -40,7 +40,7 @@ export function DetailHeader({ tracker, days, shown, isBlank }: DetailHeaderProp
   const app = useApp();
   const format = useFormatContext();
   const calendar = useCalendar();
-  const { wide, split, short } = useLayout();
+  const { wide, split, short, touch } = useLayout();
   const { range, showAllDays, ...choice } = shown;
   const { t, locale } = format;
   const { Status, History } = pageOf(tracker);
@@ -73,7 +73,8 @@ export function DetailHeader({ tracker, days, shown, isBlank }: DetailHeaderProp
             tracker={tracker}
             prefetch={(period, shift) => prefetchDetail(app, tracker, period, shift)}
           >
-            <LaterQuestionButtons tracker={tracker} look="icons" />
+            {/* Beside a list there is no room for them at a finger's size, and the More menu has both. */}
+            {!(split && touch) && <LaterQuestionButtons tracker={tracker} look="icons" />}
           </TrackerPeriodBar>
           <TrackerSummary tracker={tracker} {...choice} />
           {short && <MarkerLine tracker={tracker} range={range} />}
