@@ -54,6 +54,16 @@ test('a laptop shows the whole sidebar, and a chart above eight rows that no not
   await expect.poll(() => bottomOf(field(page, 'Value'))).toBeLessThanOrEqual(notice.y);
 });
 
+test('on a laptop the week sheet’s rows have a name and one line under it @desktop', async ({ page }) => {
+  await openWithSampleData(page, '/trackers');
+  await createTracker(page, 'Save $5000 by December');
+  await page.goto('/week');
+  for (const facts of [/^Reach \$5,000/, /^15.km a week/]) {
+    const { height } = await page.getByRole('rowheader').getByText(facts).boundingBox();
+    expect(height, String(facts)).toBeLessThan(20);
+  }
+});
+
 test('commands follow the pointer, the selection and the pages that were seen @desktop', async ({ page }) => {
   await openWithSampleData(page, '/trackers');
   await trackerRow(page, 'Weight').click();

@@ -14,6 +14,7 @@ import { TICK_AREA } from './sheet-pointer';
 
 const MARK = 26;
 const LONGEST_LARGE_TEXT = 10;
+const LONGEST_PADDED_TEXT = 8;
 const MOST_PIPS = 4;
 
 interface FaceProps {
@@ -61,7 +62,7 @@ export function CellFace({ look, color, roomy }: FaceProps): ReactNode {
         styles.value,
         isLarge ? styles.large : styles.small,
         accent && { backgroundColor: accent.wash },
-        accent && isLarge && styles.padded,
+        accent && isLarge && (text.length <= LONGEST_PADDED_TEXT ? styles.padded : styles.snug),
       ]}
     >
       {text}
@@ -101,6 +102,7 @@ const useStyles = themedStyles((theme) => ({
   large: textSize(14, 17),
   small: textSize(12, 14),
   padded: { paddingHorizontal: SPACE.sm - 1 },
+  snug: { paddingHorizontal: 3 },
   pips: { position: 'absolute', bottom: 3, flexDirection: 'row', gap: 2 },
   pip: { width: 3, height: 3, borderRadius: RADIUS.round, backgroundColor: theme.fieldLine },
 }));

@@ -5,7 +5,7 @@ import { useLayout } from '@/context/layout';
 import { clamp } from '@/lib/numbers/clamp';
 import type { SheetRow } from '@/lib/week/rows';
 
-const LEAST_ROOM = { week: 600, roomy: 900, ample: 1100 };
+const LEAST_ROOM = { week: 600, longNames: 860, roomy: 980 };
 const COMPACT = { name: 124, day: 46, leastDays: 2 };
 const HEIGHTS = { header: 44, denseHeader: 36, heading: 28, row: 52, laptopRow: 49 };
 
@@ -28,7 +28,7 @@ export interface SheetMetrics {
 const share = (flexGrow: number): ViewStyle => ({ flexGrow, flexBasis: 0, minWidth: 0 });
 const WEEK_WIDTHS = { name: share(2.3), day: share(1), figure: share(1.8) };
 /** With room to spare, a row's goal gets enough of it to stay on one line. */
-const AMPLE_WIDTHS = { ...WEEK_WIDTHS, name: share(2.9) };
+const LONG_NAME_WIDTHS = { ...WEEK_WIDTHS, name: share(3.2), figure: share(1.7) };
 
 /** In a picture the sheet is always the whole week, drawn in full. */
 export function useSheetMetrics(inPicture = false): SheetMetrics {
@@ -38,7 +38,7 @@ export function useSheetMetrics(inPicture = false): SheetMetrics {
   const compact = room < LEAST_ROOM.week;
   const roomy = room >= LEAST_ROOM.roomy;
   const grown = (length: number): number => Math.round(length * textScale);
-  const widths = room >= LEAST_ROOM.ample && !inPicture ? AMPLE_WIDTHS : WEEK_WIDTHS;
+  const widths = room >= LEAST_ROOM.longNames && !inPicture ? LONG_NAME_WIDTHS : WEEK_WIDTHS;
   return {
     compact,
     roomy,
@@ -46,7 +46,7 @@ export function useSheetMetrics(inPicture = false): SheetMetrics {
     dayCount: clamp(Math.floor((room - COMPACT.name) / COMPACT.day), COMPACT.leastDays, 7),
     header: grown(dense && roomy ? HEIGHTS.denseHeader : HEIGHTS.header),
     heading: grown(HEIGHTS.heading),
-    row: grown(short && roomy ? HEIGHTS.laptopRow : HEIGHTS.row),
+    row: grown(dense && short && roomy ? HEIGHTS.laptopRow : HEIGHTS.row),
     reach: inPicture ? Infinity : height,
     widths: compact ? { ...widths, day: { width: grown(COMPACT.day) } } : widths,
   };
