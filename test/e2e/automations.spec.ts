@@ -87,3 +87,18 @@ test('a place is picked on the map, and arriving there logs @phone', async ({ pa
   await button(page, 'Arrive at Home').click();
   await expect(page.getByText('An automation logged an entry')).toBeVisible();
 });
+
+test('reminders that pile up are dismissed from the card on show, which nothing floats beside @phone', async ({
+  page,
+}) => {
+  await startRule(page);
+  await button(page, 'Save').click();
+  await button(page, 'New automation').click();
+  await page.getByLabel('Time 1').fill('10:00');
+  await button(page, 'Save').click();
+  await expect(page.getByRole('button', { name: /remind me to log Vitamins/ })).toHaveCount(2);
+  await page.clock.fastForward('03:00:00');
+  const tray = page.getByRole('region', { name: 'Reminders' });
+  await button(tray.getByRole('alert'), 'Dismiss all 2').click();
+  await expect(tray).toBeHidden();
+});

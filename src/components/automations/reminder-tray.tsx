@@ -18,7 +18,7 @@ const MOST_SHOWN = { wide: 3, narrow: 1 };
 /** Clear of a page's title and its buttons. */
 const BELOW_HEADER = { wide: 112, narrow: 72 };
 
-function ReminderCard({ reminder }: { reminder: Occurrence }): ReactNode {
+function ReminderCard({ reminder, children }: { reminder: Occurrence; children: ReactNode }): ReactNode {
   const app = useApp();
   const styles = useStyles();
   const format = useFormatContext();
@@ -64,6 +64,7 @@ function ReminderCard({ reminder }: { reminder: Occurrence }): ReactNode {
           style={styles.answer}
         />
       </Row>
+      {children}
     </Card>
   );
 }
@@ -82,16 +83,18 @@ export function ReminderTray({ reminders }: { reminders: readonly Occurrence[] }
       style={[styles.tray, { top: insets.top + BELOW_HEADER[wide ? 'wide' : 'narrow'] * textScale }]}
     >
       {shown.map((reminder) => (
-        <ReminderCard key={reminder.rule.id} reminder={reminder} />
+        <ReminderCard key={reminder.rule.id} reminder={reminder}>
+          {reminder === shown.at(-1) && reminders.length > shown.length && (
+            <Button
+              kind="plain"
+              size="small"
+              label={t('automations.reminder.dismissAll', { total: reminders.length })}
+              onPress={() => dropReminders(() => true)}
+              style={styles.rest}
+            />
+          )}
+        </ReminderCard>
       ))}
-      {reminders.length > shown.length && (
-        <Button
-          size="small"
-          label={t('automations.reminder.dismissAll', { total: reminders.length })}
-          onPress={() => dropReminders(() => true)}
-          style={styles.rest}
-        />
-      )}
     </View>
   );
 }
@@ -108,5 +111,5 @@ const useStyles = themedStyles((theme) => ({
   },
   card: { gap: SPACE.md, padding: SPACE.md, borderColor: theme.strongLine, boxShadow: SHADOW.high },
   answer: { flexGrow: 1 },
-  rest: { alignSelf: 'flex-end', backgroundColor: theme.card, boxShadow: SHADOW.high },
+  rest: { marginVertical: -SPACE.xs },
 }));
