@@ -60,7 +60,7 @@ test('three habits are caught up over three days in 13 taps', async ({ page }) =
 test('a goal is raised from today, a day is skipped, and other screens lead to a day @desktop', async ({ page }) => {
   await openWithSampleData(page);
   await page.getByRole('link', { name: /^Goals met/ }).click();
-  await expect(row(page, 'Holding', 'No smoking')).toContainText('20 days free');
+  await expect(row(page, 'Ongoing', 'No smoking')).toContainText('20 days free');
   await expect(page.getByRole('button', { name: /No smoking$/ })).toHaveCount(0);
 
   await row(page, 'To do', 'Water').focus();

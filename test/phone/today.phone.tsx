@@ -13,7 +13,7 @@ test('a schedule is read from the line, and an earlier day is reached by a swipe
   });
 
   await tap('Open Today', 'link');
-  expect(shown()).toEqual(expect.arrayContaining(['To do', 'Due today', 'Holding', '20 days free']));
+  expect(shown()).toEqual(expect.arrayContaining(['To do', 'Due today', 'Ongoing', '20 days free']));
   expect(names('button').filter((name) => name.includes('No smoking'))).toEqual([]);
 
   await swipe(find(/^Gym/, 'link'), 120);

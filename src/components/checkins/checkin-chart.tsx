@@ -68,7 +68,7 @@ function PeriodFigure({ tracker, bucket }: { tracker: Tracker; bucket: Bucket | 
   return (
     <Row wrap style={styles.figures}>
       {figures.map(({ label, parts }, index) => (
-        <Column key={label} role="group" aria-label={label}>
+        <Column key={label} role="group" aria-label={label} style={styles.figure}>
           <Text variant="fine">{pair ? label : `${isolated(tracker.name)} · ${label}`}</Text>
           <Figure parts={parts} variant={index === 0 ? 'figure' : 'title'} />
         </Column>
@@ -218,5 +218,6 @@ export function CheckinChart({
 
 const styles = StyleSheet.create({
   grows: { flexGrow: 1 },
+  figure: { maxWidth: '100%' },
   figures: { alignItems: 'flex-end', columnGap: SPACE.xl, rowGap: SPACE.sm },
 });

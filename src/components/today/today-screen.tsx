@@ -65,7 +65,9 @@ export function TodayScreen(): ReactNode {
   const swipe = useSwipe((step) => goTo(day + step));
 
   const tally = tallyAgenda(items ?? []);
-  const date = capitalised(formatDay(day, wide ? 'long' : 'medium', locale));
+  const title = describeDay(format, day, today);
+  // Where the title is already a date, only the weekday is left to say.
+  const date = capitalised(formatDay(day, /\d/.test(title) ? 'weekday' : wide ? 'long' : 'medium', locale));
   const actions = (
     <>
       {wide && day < today && <Button size="small" label={t('today.backToToday')} onPress={() => goTo(today)} />}
@@ -98,7 +100,7 @@ export function TodayScreen(): ReactNode {
 
   return (
     <Screen
-      title={describeDay(format, day, today)}
+      title={title}
       summary={tally.total > 0 ? `${date} · ${describeDayTally(t, tally)}` : date}
       back={wide ? undefined : '/'}
       actions={catalog.trackers.length > 0 && actions}

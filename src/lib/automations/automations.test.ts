@@ -45,6 +45,15 @@ test.each([
   for (const format of wordings) expect(readForm(format, formOf(format, rule))).toEqual({ fields: rule, unread: {} });
 });
 
+test('a rule that is not filled in yet still reads as a sentence', async () => {
+  const { store, water } = await oneDevice();
+  const rule = { ...ruleOf({ trigger: 'arrive', action: 'remind', targetTrackerId: water }), targetTrackerId: '' };
+  expect(['en-US', 'es-ES'].map((tag) => describeRule(formatContextFor(store, tag), rule))).toEqual([
+    'When I arrive at a place, remind me to log a tracker',
+    'Al llegar a un lugar, recuérdame anotar un seguimiento',
+  ]);
+});
+
 test.each([
   [{ kind: 'number', unitId: 'km' }, '500 m', '0.5 km', { value: 500, unitId: 'm' }],
   [{ kind: 'yesno' }, '0', 'No', { value: 0 }],

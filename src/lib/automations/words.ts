@@ -71,7 +71,9 @@ export const askedName = (catalog: Catalog, target: Tracker): string =>
   target.hidden ? target.name : listedName(catalog, target);
 
 function nameOf({ t, catalog }: FormatContext, id: string | null): string {
-  return id ? (catalog.trackerById.get(id)?.name ?? t('automations.words.missingTracker')) : BLANK;
+  return id
+    ? (catalog.trackerById.get(id)?.name ?? t('automations.words.missingTracker'))
+    : t('automations.words.aTracker');
 }
 
 /** "When Pain is 7 or more". Undefined where any entry will do. */
@@ -90,7 +92,8 @@ function describeTrigger(format: FormatContext, rule: RuleFields): string {
     return (
       describeCondition(format, rule) ?? t('automations.words.onEntry', { tracker: nameOf(format, sourceTrackerId) })
     );
-  if (trigger !== 'schedule') return t(`automations.words.${trigger}`, { place: place?.name || BLANK });
+  if (trigger !== 'schedule')
+    return t(`automations.words.${trigger}`, { place: place?.name || t('automations.words.aPlace') });
   const schedule = fromCron(cron);
   if (!schedule) return BLANK;
   const times = schedule.times.map((time) => ({ at: time * MINUTE, utcOffset: 0 }));

@@ -14,7 +14,7 @@ export default {
     location: {
       title: 'Use your location?',
       reason:
-        'Notchbook looks it up only when you log a tracker that asks for location or weather. Places stay on your devices and in your sync folder. A weather address learns yours only to about a kilometer.',
+        'Notchbook looks it up only when you log a tracker that asks for location or weather. Places stay on your devices and in your sync folder. Your weather source gets your place rounded to about a kilometer.',
     },
     calendar: {
       title: 'Read your calendar?',

@@ -46,6 +46,8 @@ export default {
     tomorrow: 'tomorrow',
     onDay: '{{day}}',
     quoted: '“{{text}}”',
+    aTracker: 'a tracker',
+    aPlace: 'a place',
     missingTracker: 'a missing tracker',
   },
   form: {

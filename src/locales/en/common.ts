@@ -90,7 +90,7 @@ export default {
     continue: 'Continue',
     decline: 'Not now',
     blocked: 'You turned this off earlier. You can allow it in your phone’s settings.',
-    blockedInBrowser: 'It’s blocked for now. You can allow it in the browser’s site settings for Notchbook.',
+    blockedInBrowser: 'Access is blocked for now. You can allow it in the browser’s site settings for Notchbook.',
     openSettings: 'Open settings',
   },
   notFound: {

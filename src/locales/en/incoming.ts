@@ -5,7 +5,7 @@ export default {
     unreadable: 'That item couldn’t be read. Save it to this device, then open it again.',
     noTracker: 'No tracker is named “{{name}}”.',
     value: 'This tracker can’t read that value.',
-    secret: 'Its secret isn’t this device’s. Copy the link again in Settings, under Voice and links.',
+    secret: 'Its secret doesn’t match the one on this device. Copy the link again in Settings, under Voice and links.',
     notLogged: 'This link wasn’t logged',
     review: 'Review the entry',
   },

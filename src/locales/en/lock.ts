@@ -22,7 +22,7 @@ export default {
     minutes_one: 'After {{count, figure}} minute',
     minutes_other: 'After {{count, figure}} minutes',
     phoneHint: 'Counted from when you leave the app.',
-    desktopHint: 'Counted from when you last used it. You leave by hiding or minimizing the window.',
+    desktopHint: 'Counted from when you last used it. Hiding or minimizing the window counts as leaving.',
   },
   now: 'Lock now',
   command: 'Lock Now',

@@ -14,7 +14,7 @@ export default {
       'Use iCloud Drive, or any folder in Files that your other devices share. There’s no account and no server.',
     merges: 'Already use Notchbook? What’s here and what’s there are merged. Nothing is replaced.',
     privacy:
-      'The files are as private as the folder that holds them, until you encrypt it. You can once it is connected.',
+      'The files are as private as the folder that holds them, until you encrypt it. You can do that once it’s connected.',
   },
   unsupported: {
     title: 'This browser can’t open folders',
@@ -182,7 +182,7 @@ export default {
   },
   setAside: {
     title: 'Files set aside',
-    note: 'They hold nothing up. You can leave them or move them out of the folder.',
+    note: 'They don’t get in the way of sync. You can leave them or move them out of the folder.',
     count_one: '{{count, figure}} file set aside',
     count_other: '{{count, figure}} files set aside',
     more_one: 'And {{count, figure}} more',

@@ -172,6 +172,6 @@ export default {
     askEntry: 'Erase this entry?',
     askEntryText: 'It will be erased from every device. This can’t be undone.',
     askAll: 'Erase everything here?',
-    askAllText: 'All deleted trackers and entries will be erased from every device. This can’t be undone.',
+    askAllText: 'All deleted trackers, check-ins and entries will be erased from every device. This can’t be undone.',
   },
 };

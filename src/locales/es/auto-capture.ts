@@ -16,7 +16,7 @@ export default {
     location: {
       title: '¿Usar tu ubicación?',
       reason:
-        'Notchbook solo la consulta cuando anotas en un seguimiento que pide ubicación o clima. Los lugares se quedan en tus dispositivos y en tu carpeta de sincronización. La dirección del clima solo conoce el tuyo con un kilómetro de margen.',
+        'Notchbook solo la consulta cuando anotas en un seguimiento que pide ubicación o clima. Los lugares se quedan en tus dispositivos y en tu carpeta de sincronización. Tu fuente del clima recibe tu ubicación redondeada a un kilómetro, más o menos.',
     },
     calendar: {
       title: '¿Leer tu calendario?',

@@ -50,6 +50,8 @@ export default {
     tomorrow: 'mañana',
     onDay: 'el {{day}}',
     quoted: '«{{text}}»',
+    aTracker: 'un seguimiento',
+    aPlace: 'un lugar',
     missingTracker: 'un seguimiento que falta',
   },
   form: {

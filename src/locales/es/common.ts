@@ -92,7 +92,7 @@ export default {
     continue: 'Continuar',
     decline: 'Ahora no',
     blocked: 'Lo desactivaste antes. Puedes permitirlo en los ajustes del teléfono.',
-    blockedInBrowser: 'Ahora está bloqueado. Puedes permitirlo en los ajustes del navegador para Notchbook.',
+    blockedInBrowser: 'El acceso está bloqueado. Puedes permitirlo en los ajustes del navegador para Notchbook.',
     openSettings: 'Abrir ajustes',
   },
   notFound: {

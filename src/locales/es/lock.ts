@@ -24,7 +24,7 @@ export default {
     minutes_one: 'Tras {{count, figure}} minuto',
     minutes_other: 'Tras {{count, figure}} minutos',
     phoneHint: 'Se cuenta desde que sales de la app.',
-    desktopHint: 'Se cuenta desde la última vez que la usaste. Sales al ocultar o minimizar la ventana.',
+    desktopHint: 'Se cuenta desde la última vez que la usaste. Ocultar o minimizar la ventana cuenta como salir.',
   },
   now: 'Bloquear ahora',
   command: 'Bloquear ahora',

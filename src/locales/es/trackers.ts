@@ -175,6 +175,6 @@ export default {
     askEntryText: 'Se borrará de todos tus dispositivos. No se puede deshacer.',
     askAll: '¿Borrarlo todo para siempre?',
     askAllText:
-      'Los seguimientos y las entradas que eliminaste se borrarán de todos tus dispositivos. No se puede deshacer.',
+      'Los seguimientos, las rutinas y las entradas que eliminaste se borrarán de todos tus dispositivos. No se puede deshacer.',
   },
 } satisfies typeof en;
