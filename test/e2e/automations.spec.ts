@@ -93,6 +93,11 @@ test('reminders that pile up are dismissed from the card on show, which nothing 
 }) => {
   await startRule(page);
   await button(page, 'Save').click();
+  await expect(page.getByRole('button', { name: /remind me to log Vitamins/ })).toBeVisible();
+  await page.goto('/settings/purchases');
+  await button(page, 'Buy Automations for $2.99').click();
+  await expect(page.getByText('Owned')).toBeVisible();
+  await page.goto('/automations');
   await button(page, 'New automation').click();
   await page.getByLabel('Time 1').fill('10:00');
   await button(page, 'Save').click();
