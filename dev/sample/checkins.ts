@@ -1,6 +1,6 @@
 import { createCheckin } from '@/actions/checkins';
 import type { Transaction } from '@/db/transaction';
-import { freeCheckinName } from '@/lib/checkins/checkins';
+import { freeCheckinName } from '@/lib/checkins/rules';
 import { groupBy, idsOf } from '@/lib/collections';
 import { dayOf, momentNow } from '@/lib/time/days';
 

@@ -1,17 +1,15 @@
 import { groupBy } from '@/lib/collections';
 import type { Language } from '@/lib/text/locale';
-import en from '@/locales/en';
-import es from '@/locales/es';
+
+import { en, es, flatten } from '../../test/support/strings';
 
 export type Params = Record<string, string | number>;
 
-const flatten = (strings: object, prefix = ''): { key: string; text: string }[] =>
-  Object.entries(strings).flatMap(([name, text]) =>
-    typeof text === 'string' ? { key: prefix + name, text } : flatten(text, `${prefix}${name}.`),
-  );
-
 const withPluralsTogether = (strings: object): Map<string, { text: string }[]> =>
-  groupBy(flatten(strings), ({ key }) => key.replace(/_(one|many|other)$/, ''));
+  groupBy(
+    flatten(strings).map(([key, text]) => ({ key, text })),
+    ({ key }) => key.replace(/_(one|many|other)$/, ''),
+  );
 
 const STRINGS = { en: withPluralsTogether(en), es: withPluralsTogether(es) };
 const BLANK = /{{(\w+).*?}}/;

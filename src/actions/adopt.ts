@@ -9,7 +9,8 @@ import {
   type CheckinDefinition,
   type DefinedTracker,
 } from '@/lib/checkins/definition';
-import { checkinNameProblem, type Checkin } from '@/lib/checkins/checkins';
+import type { Checkin } from '@/lib/checkins/checkins';
+import { checkinNameProblem } from '@/lib/checkins/rules';
 import { referenceTo } from '@/lib/formulas/references';
 import { mapReferences } from '@/lib/formulas/stored';
 import { refuseInvalid } from '@/lib/text/problem';

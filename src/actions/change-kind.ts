@@ -1,8 +1,9 @@
 import { loadLoggedValues } from '@/db/repos/logged-values';
 import { Transaction } from '@/db/transaction';
 import type { Tracker } from '@/lib/catalog/types';
+import { readAs } from '@/lib/entries/logged-kind';
 import { refuseInvalid } from '@/lib/text/problem';
-import { kindChangeProblem, readAs } from '@/lib/trackers/kind-change';
+import { kindChangeProblem } from '@/lib/trackers/kind-change';
 import type { TrackerDraft } from '@/lib/trackers/rules';
 
 import { livingTracker } from './entries';

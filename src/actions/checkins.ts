@@ -1,14 +1,7 @@
 import { loadSessionIds } from '@/db/repos/sessions';
 import type { Transaction } from '@/db/transaction';
-import {
-  checkinNameProblem,
-  deletedCheckins,
-  findCheckin,
-  freeCheckinName,
-  itemsProblem,
-  trackersOf,
-  type Checkin,
-} from '@/lib/checkins/checkins';
+import { deletedCheckins, findCheckin, trackersOf, type Checkin } from '@/lib/checkins/checkins';
+import { checkinNameProblem, freeCheckinName, itemsProblem } from '@/lib/checkins/rules';
 import { cleanName } from '@/lib/text/names';
 import { Problem, refuseInvalid } from '@/lib/text/problem';
 

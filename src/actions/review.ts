@@ -3,7 +3,7 @@ import { removeAlerts } from '@/db/repos/sync-alerts';
 import { readVersions } from '@/db/repos/versions';
 import type { Transaction } from '@/db/transaction';
 import { living } from '@/lib/catalog';
-import { checkinNameProblem } from '@/lib/checkins/checkins';
+import { checkinNameProblem } from '@/lib/checkins/rules';
 import { idsOf } from '@/lib/collections';
 import type { Stored } from '@/lib/records';
 import { canBeTaken, dismissedVersion, keyOfEdit, lostFields, type Conflict } from '@/lib/records/conflicts';

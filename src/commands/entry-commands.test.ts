@@ -2,7 +2,7 @@ import { expect, test, vi } from 'vitest';
 
 import { logEntry } from '@/actions/entries';
 import { createTracker } from '@/actions/trackers';
-import { setLanguage } from '@/context/language';
+import { loadLaterStrings, setLanguage } from '@/context/language';
 import { localeFor } from '@/lib/text/locale';
 
 import { entryLines, importAfresh } from '../../test/support/importing';
@@ -22,7 +22,7 @@ test.each([
   ['en-US', { name: 'Water', kind: 'number', unitId: 'cup_us' }, 2],
   ['es-ES', { name: 'Vitaminas', kind: 'yesno' }, 1],
 ])('in %s, copied entries of %j import with their tracker, unit and note', async (locale, draft, value) => {
-  await setLanguage(null, localeFor(locale));
+  await setLanguage(null, localeFor(locale)).then(loadLaterStrings);
   const app = appWith(await openStore({ locale }));
   const copyText = vi.fn();
   app.services.clipboard = { copyText };

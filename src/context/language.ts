@@ -7,7 +7,7 @@ import type { Catalog } from '@/lib/catalog';
 import type { FormatContext } from '@/lib/text/format-context';
 import type { Language, Locale } from '@/lib/text/locale';
 import type { Message, Translate } from '@/lib/text/problem';
-import { loadStrings } from '@/locales';
+import { loadStrings, type StringsPart } from '@/locales';
 import { setUpTranslation } from '@/locales/set-up';
 
 /** The app's language with the device's region. `setLanguage` fills it before the first screen. */
@@ -15,11 +15,22 @@ export const useLocale = create<Locale>(() => ({}) as Locale);
 
 setUpTranslation(i18next.use(initReactI18next), useLocale.getState);
 
+const partsInUse = new Set<StringsPart>(['first']);
+
+async function addStrings(language: Language): Promise<void> {
+  for (const strings of await Promise.all([...partsInUse].map((part) => loadStrings(language, part))))
+    i18next.addResourceBundle(language, 'translation', strings, true, false, { skipCopy: true });
+}
+
+/** Adds the strings that the first screens don't need, to this language and to any that is chosen later. */
+export function loadLaterStrings(): Promise<void> {
+  partsInUse.add('later');
+  return addStrings(i18next.language as Language);
+}
+
 export async function setLanguage(language: Language | null, system: Locale): Promise<void> {
   const chosen = language ?? system.language;
-  if (!i18next.hasResourceBundle(chosen, 'translation')) {
-    i18next.addResourceBundle(chosen, 'translation', await loadStrings(chosen), false, false, { skipCopy: true });
-  }
+  await addStrings(chosen);
   await i18next.changeLanguage(chosen);
   useLocale.setState({ ...system, language: chosen }, true);
 }

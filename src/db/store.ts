@@ -37,8 +37,13 @@ export interface Written<Result> {
 /** The code that writes. A start only reads, so this may load after the store has opened. */
 export interface WritePath {
   Transaction: typeof Transaction;
+  newId(): string;
   /** Runs the automations that the transaction's logged entries trigger, just before it commits. */
   followLogged?(tx: Transaction): Promise<void>;
+}
+
+export interface StoreContext extends Pick<WriteContext, 'clock' | 'locale'> {
+  randomHex(length: number): string;
 }
 
 export interface WriteOptions {
@@ -83,6 +88,7 @@ export class Store {
   private readonly queue = serialQueue();
   private waiting = 0;
   private longWrites = 0;
+  private writePath?: WritePath;
   private readonly journal: Journal;
   private readonly commits = createEmitter<Commit>();
   readonly subscribe = this.commits.subscribe;
@@ -92,7 +98,7 @@ export class Store {
 
   private constructor(
     private readonly driver: Driver,
-    private readonly context: WriteContext,
+    private readonly context: Omit<WriteContext, 'newId'>,
     private readonly loadWritePath: () => Promise<WritePath>,
     /** As of the last commit. */
     public catalog: Catalog,
@@ -105,7 +111,7 @@ export class Store {
 
   static async open(
     connection: Driver,
-    context: Omit<WriteContext, 'deviceId' | 'signer'>,
+    context: StoreContext,
     loadWritePath: () => Promise<WritePath>,
   ): Promise<Store> {
     const driver = withProblems(connection);
@@ -114,13 +120,13 @@ export class Store {
     if (driver.excludedFile) await moveExcludedTables(driver);
     let deviceId = await readLocal<string>(driver, DEVICE_ID);
     if (!deviceId) {
-      // Every version carries it, so it is short: the random end of an id.
-      deviceId = context.newId().slice(-DEVICE_ID_LENGTH);
+      // Every version carries it, so it is short.
+      deviceId = context.randomHex(DEVICE_ID_LENGTH);
       await writeLocal(driver, DEVICE_ID, deviceId);
     }
     const catalog = catalogWith(EMPTY_CATALOG, await readResident(driver));
     if (driver.excludedFile) await catchUpExcludedFile(driver, { sql: driver, catalog, clock: context.clock });
-    const signer = signerFor(deviceId, context.newId().slice(-RUN_ID_LENGTH));
+    const signer = signerFor(deviceId, context.randomHex(RUN_ID_LENGTH));
     return new Store(driver, { ...context, deviceId, signer }, loadWritePath, catalog);
   }
 
@@ -131,10 +137,11 @@ export class Store {
   /** Commits all of `work` or none of it. Memory changes only after the commit. */
   write<Result>(work: (tx: Transaction) => Promise<Result>, options: WriteOptions = {}): Promise<Written<Result>> {
     return this.enqueue(async () => {
-      const { Transaction, followLogged } = await this.loadWritePath();
+      this.writePath ??= await this.loadWritePath();
+      const { Transaction, newId, followLogged } = this.writePath;
       // The first save switches the mode back. Doing it after each bulk job would slow a first sync, which runs many.
       if (!this.isWritingBatches) await this.journal.switchToSaves();
-      const tx = new Transaction(this.driver, this.catalog, this.context, options.heldBy ?? null);
+      const tx = new Transaction(this.driver, this.catalog, { ...this.context, newId }, options.heldBy ?? null);
       const result = await inTransaction(this.driver, async () => {
         const value = await work(tx);
         await followLogged?.(tx);

@@ -3,7 +3,7 @@ import { beforeAll, expect, onTestFinished, test, vi } from 'vitest';
 import { createCheckin, deleteCheckin } from '@/actions/checkins';
 import { logSession } from '@/actions/sessions';
 import { revert } from '@/actions/undo';
-import { setLanguage } from '@/context/language';
+import { loadLaterStrings, setLanguage } from '@/context/language';
 import { LOCK } from '@/context/lock';
 import { setPreference } from '@/context/preferences';
 import { useQuestions } from '@/context/questions';
@@ -18,7 +18,7 @@ import { duplicateCheckinOperation } from './checkins';
 vi.mock('expo-router', () => ({ router: {} }));
 vi.mock('react-native', () => ({ Platform: { OS: 'ios' } }));
 
-beforeAll(() => setLanguage(null, localeFor('en-US')));
+beforeAll(() => setLanguage(null, localeFor('en-US')).then(loadLaterStrings));
 
 async function withCheckin({ hidden = false } = {}) {
   const store = await openStore();

@@ -5,7 +5,8 @@ import { deleteSession, restoreSession } from '@/actions/sessions';
 import { translate } from '@/context/language';
 import type { Transaction } from '@/db/transaction';
 import { definitionOf } from '@/lib/checkins/definition';
-import { freeCheckinName, type Checkin } from '@/lib/checkins/checkins';
+import type { Checkin } from '@/lib/checkins/checkins';
+import { freeCheckinName } from '@/lib/checkins/rules';
 
 import type { Operation } from './perform';
 

@@ -1,7 +1,7 @@
 import { expect, test, vi } from 'vitest';
 
 import { createTracker } from '@/actions/trackers';
-import { setLanguage } from '@/context/language';
+import { loadLaterStrings, setLanguage } from '@/context/language';
 import { setPreference } from '@/context/preferences';
 import { localeFor } from '@/lib/text/locale';
 
@@ -17,7 +17,7 @@ vi.mock('react-native', () => ({
 }));
 
 test('a link’s Yes is logged once a day, unless it brings a note', async () => {
-  await setLanguage(null, localeFor('en-US'));
+  await setLanguage(null, localeFor('en-US')).then(loadLaterStrings);
   const app = appWith(await openStore());
   await act(app.store, createTracker, { name: 'Floss', kind: 'yesno' });
   setPreference(LINK_SECRET, 'abc');

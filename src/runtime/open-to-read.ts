@@ -1,8 +1,9 @@
+import { bytesToHex } from '@noble/hashes/utils.js';
+
 import type { App } from '@/context/app';
 import { setLanguage, useLocale } from '@/context/language';
 import { keepPreferencesIn, LANGUAGE, readPreference } from '@/context/preferences';
 import { Store, type WritePath } from '@/db/store';
-import { idMaker } from '@/lib/records/ids';
 import type { Services } from '@/platform/types';
 
 let loadingWords: Promise<void> | undefined;
@@ -17,11 +18,14 @@ async function openStore(
   { database, clock, crypto }: Services,
   loadWritePath: () => Promise<WritePath>,
 ): Promise<Store> {
-  const newId = idMaker(clock.now, crypto.randomBytes);
-  return Store.open(await database.open(), { clock, newId, locale: useLocale.getState }, loadWritePath);
+  const randomHex = (length: number): string => bytesToHex(crypto.randomBytes(length / 2));
+  return Store.open(await database.open(), { clock, randomHex, locale: useLocale.getState }, loadWritePath);
 }
 
-/** Screens and background tasks share one open database. After a failure, the next call tries again. */
+/**
+ * Opens the app with no more code or strings than its first screen needs. Screens and background tasks share one open
+ * database. After a failure, the next call tries again.
+ */
 export function openToRead(services: Services, loadWritePath: () => Promise<WritePath>): Promise<App> {
   opening ??= (async () => {
     const [store, words] = await Promise.allSettled([openStore(services, loadWritePath), loadWords(services)]);

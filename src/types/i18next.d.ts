@@ -1,9 +1,10 @@
 import 'i18next';
 
-import type en from '@/locales/en';
+import type first from '@/locales/en/first';
+import type later from '@/locales/en/later';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
-    resources: { translation: typeof en };
+    resources: { translation: typeof first & typeof later };
   }
 }

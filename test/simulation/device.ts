@@ -63,8 +63,9 @@ export class Device {
       exec: async (script) => this.step(() => database.exec(script)),
     };
     const clock = { now: () => this.world.time + this.clockError, offsetAt: () => 0 };
-    const context = { clock, newId: idMaker(clock.now, dice.bytes), locale: () => LOCALE };
-    this.store = await Store.open(driver, context, async () => ({ Transaction }));
+    const newId = idMaker(clock.now, dice.bytes);
+    const context = { clock, randomHex: (length: number) => newId().slice(-length), locale: () => LOCALE };
+    this.store = await Store.open(driver, context, async () => ({ Transaction, newId }));
     const around = async <Result>(call: () => Result) => {
       await this.meanwhile?.();
       return this.step(call);

@@ -30,8 +30,9 @@ export function openStore({
   locale = 'en-US',
 } = {}) {
   const resolved = localeFor(locale);
-  const context = { clock, newId: idMaker(clock.now, randomBytes), locale: () => resolved };
-  return Store.open(driver, context, async () => ({ Transaction, followLogged: runChains }));
+  const newId = idMaker(clock.now, randomBytes);
+  const context = { clock, randomHex: (length: number) => newId().slice(-length), locale: () => resolved };
+  return Store.open(driver, context, async () => ({ Transaction, newId, followLogged: runChains }));
 }
 
 /** Commits one action and gives its result. */

@@ -3,9 +3,9 @@ import { createInstance } from 'i18next';
 import type { Store } from '@/db/store';
 import { localeFor, type Locale } from '@/lib/text/locale';
 import type { Translate } from '@/lib/text/problem';
-import en from '@/locales/en';
-import es from '@/locales/es';
 import { setUpTranslation } from '@/locales/set-up';
+
+import { en, es } from './strings';
 
 export function formatContextFor({ catalog }: Store, tag = 'en-US') {
   const locale = localeFor(tag);

@@ -8,7 +8,7 @@ import { cellTarget, pasteText } from '@/components/week/cell-actions';
 import { SheetControl } from '@/components/week/sheet-control';
 import { answerDraftKey, answerSheetKey } from '@/components/week/sheet-keys';
 import { useHistory } from '@/context/history';
-import { setLanguage } from '@/context/language';
+import { loadLaterStrings, setLanguage } from '@/context/language';
 import { notify } from '@/context/notices';
 import { loadWeek } from '@/db/repos/week';
 import { localeFor } from '@/lib/text/locale';
@@ -26,7 +26,7 @@ export const plain = (text) => text.replace(/[\u2066-\u2069]/g, '').replace(/[^\
 
 /** This week's sheet on a real store, driven by its keys. A draft with `items` makes a check-in. */
 export async function openSheet(drafts, tag = 'en-US') {
-  await setLanguage(null, localeFor(tag));
+  await setLanguage(null, localeFor(tag)).then(loadLaterStrings);
   useHistory.setState({ undo: [], redo: [] });
   notify(null);
   const store = await openStore({ locale: tag });

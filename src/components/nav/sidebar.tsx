@@ -7,7 +7,7 @@ import { keyLabel, PALETTE_KEY } from '@/commands/key-labels';
 import { PaneDivider } from '@/components/desktop/pane-divider';
 import { usePaneWidth } from '@/components/desktop/use-pane-width';
 import { PANE, STOP } from '@/components/menus/marks';
-import { SyncStatus } from '@/components/sync/sync-status';
+import { SyncStatusSlot } from '@/components/sync/status-slot';
 import { SidebarTimers } from '@/components/timers/timer-dock';
 import { Column, IconButton, Row } from '@/components/ui';
 import { MENU_DESTINATIONS, SECTIONS, type Destination } from '@/constants/destinations';
@@ -148,7 +148,7 @@ export function Sidebar(): ReactNode {
           </Row>
           <SidebarTimers folded={folded} />
           <View style={styles.status}>
-            <SyncStatus folded={folded} />
+            <SyncStatusSlot folded={folded} />
           </View>
         </Column>
       </View>

@@ -42,6 +42,7 @@ export { SettingsScreen } from '@/components/settings/settings-screen';
 export { SourceCard } from '@/components/sources/source-card';
 export { EditSource, NewSource } from '@/components/sources/source-routes';
 export { SourcesScreen } from '@/components/sources/sources-screen';
+export { SyncStatus } from '@/components/sync/sync-status';
 export { TimerCards, TrackerTimer } from '@/components/timers/timer-cards';
 export { TimerSheet } from '@/components/timers/timer-sheet';
 export { PauseSheet } from '@/components/today/pause-sheet';
@@ -56,6 +57,6 @@ export { moveCardOperation } from '@/operations/cards';
 export { logInOneTap } from '@/operations/one-tap';
 export { perform } from '@/operations/perform';
 export { hideTrackerOperation, restoreTrackerOperation } from '@/operations/trackers';
-export { WRITE_PATH } from '@/runtime/open-app';
+export { writePathOf } from '@/runtime/open-app';
 
 export { Hosts } from './hosts';

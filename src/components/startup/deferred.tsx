@@ -1,12 +1,16 @@
 import type { ComponentType } from 'react';
 
+import { loadLaterStrings } from '@/context/language';
 import { notifyFailure } from '@/context/notices';
 
 import { lazyBundle } from './lazy-bundle';
 
-const { load, settled, useLoaded, part } = lazyBundle(() => import('./deferred-parts'));
+const { load, settled, useLoaded, part } = lazyBundle(async () => {
+  const [parts] = await Promise.all([import('./deferred-parts'), loadLaterStrings()]);
+  return parts;
+});
 
-/** Loads the bundle that follows the first screen. */
+/** Loads the bundle that follows the first screen, with its strings. */
 export const loadParts = load;
 
 /** Waits for a load that is under way. It doesn't start one. */

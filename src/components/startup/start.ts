@@ -37,7 +37,7 @@ async function prepareToDraw(services: Services): Promise<void> {
 
 /** Opens the app, and meanwhile loads everything that its first screen will need. */
 export async function start(services: Services): Promise<App> {
-  const opening = openToRead(services, async () => (await loadParts()).WRITE_PATH);
+  const opening = openToRead(services, async () => (await loadParts()).writePathOf(services));
   const [app] = await Promise.all([opening, prepareToDraw(services)]);
   startLock(app);
   await prefetchFirstScreen(app);

@@ -44,9 +44,7 @@ function useSummary(): Summary {
 export function SyncStatus({ folded }: { folded?: boolean }): ReactNode {
   const t = useT();
   const theme = useTheme();
-  const started = useSync((state) => state.started);
   const { title, icon, tone, detail } = useSummary();
-  if (!started) return <Column style={styles.status} />;
   const needsUser = tone === 'danger' || tone === 'warning';
   return (
     <Touchable
@@ -76,7 +74,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.sm + 1,
-    minHeight: SPACE.huge,
+    flexGrow: 1,
     paddingVertical: SPACE.xs,
     paddingHorizontal: SPACE.md,
     borderRadius: RADIUS.control,

@@ -9,7 +9,7 @@ import { SPACE } from '@/constants/tokens';
 import { useApp, type App } from '@/context/app';
 import { themedStyles, useCalendar, useFormatContext } from '@/hooks';
 import type { Tracker } from '@/lib/catalog/types';
-import { checkinNameProblem } from '@/lib/checkins/checkins';
+import { checkinNameProblem } from '@/lib/checkins/rules';
 import { describeSetOffer, setOffersFor } from '@/lib/library/set-offers';
 import type { Message } from '@/lib/text/problem';
 import { previewOf } from '@/lib/trackers/form/draft';

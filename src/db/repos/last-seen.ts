@@ -1,13 +1,13 @@
 import type { Reader } from '@/db/reader';
 import type { Tracker } from '@/lib/catalog';
 import { entryValue } from '@/lib/catalog/values';
+import { readAs } from '@/lib/entries/logged-kind';
 import type { Operand } from '@/lib/formulas/calculation';
 import type { LastEntry } from '@/lib/formulas/headline';
 import { countsDays } from '@/lib/formulas/tree';
 import { measureOf } from '@/lib/kinds';
 import type { Entry } from '@/lib/records';
 import { ALL_DAYS, type Day } from '@/lib/time/days';
-import { readAs } from '@/lib/trackers/kind-change';
 
 import { entryTableOf, withinDays } from './entry-sql';
 import { latestUpTo } from './latest';

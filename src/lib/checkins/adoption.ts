@@ -7,7 +7,8 @@ import { freeName, nameKey, nameProblem } from '@/lib/text/names';
 import type { Message } from '@/lib/text/problem';
 
 import { catalogOf, type CheckinDefinition, type DefinedTracker } from './definition';
-import { freeCheckinName, trackersOf } from './checkins';
+import { trackersOf } from './checkins';
+import { freeCheckinName } from './rules';
 
 /** What the user changed about one of a definition's trackers. */
 export interface TrackerOverride {

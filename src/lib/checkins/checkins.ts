@@ -1,9 +1,7 @@
 import type { Catalog, Tracker } from '@/lib/catalog';
 import { livingTrackers } from '@/lib/catalog/values';
-import { isLocalOnly, isLoggable } from '@/lib/kinds';
+import { isLocalOnly } from '@/lib/kinds';
 import type { Entry, Stored } from '@/lib/records';
-import { freeNameAmong, nameProblem } from '@/lib/text/names';
-import type { Message } from '@/lib/text/problem';
 
 export type Checkin = Stored<'checkin'>;
 /** The record of one run of a check-in, with its time and note. Its entries name it in `sessionId`. */
@@ -14,8 +12,6 @@ export interface PastCheckin {
   session: CheckinSession;
   entries: Entry[];
 }
-
-export const MOST_ITEMS = 50;
 
 export const checkinsOf = (catalog: Catalog): Checkin[] => catalog.checkins;
 
@@ -40,15 +36,3 @@ export const trackersOfPastCheckin = (catalog: Catalog, checkin: Checkin, entrie
 
 export const entryFor = (entries: readonly Entry[], tracker: Tracker): Entry | undefined =>
   entries.find(({ trackerId }) => tracker.memberIds.includes(trackerId));
-
-export const freeCheckinName = (catalog: Catalog, name: string): string => freeNameAmong(name, checkinsOf(catalog));
-
-export function checkinNameProblem(catalog: Catalog, name: string, ownId?: string): Message | undefined {
-  const otherNames = checkinsOf(catalog).flatMap((other) => (other.id === ownId ? [] : other.name));
-  return nameProblem(name, otherNames);
-}
-
-export function itemsProblem(items: readonly Pick<Tracker, 'kind'>[]): Message | undefined {
-  if (items.length > MOST_ITEMS) return { key: 'checkins.problem.tooMany', params: { most: MOST_ITEMS } };
-  return items.some(isLoggable) ? undefined : { key: 'checkins.problem.noTrackers' };
-}

@@ -7,7 +7,8 @@ import { unitProblems } from '@/lib/units/custom';
 import { PRESET_UNITS } from '@/lib/units/presets';
 
 import { catalogOf, draftOf, unitIdsOf, type CheckinDefinition } from './definition';
-import { itemsProblem, trackersOf } from './checkins';
+import { trackersOf } from './checkins';
+import { itemsProblem } from './rules';
 
 const fieldAtFault = (faults: Record<string, unknown>): string | undefined =>
   Object.entries(faults).find(([, fault]) => fault)?.[0];

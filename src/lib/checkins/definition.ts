@@ -14,8 +14,9 @@ import { previewOf } from '@/lib/trackers/form/draft';
 import { OPTIONS, type TrackerDraft } from '@/lib/trackers/rules';
 import { createUnitTable } from '@/lib/units/table';
 
-import { MOST_ITEMS, trackersOf, type Checkin } from './checkins';
+import { trackersOf, type Checkin } from './checkins';
 import { pairIn } from './pairs';
+import { MOST_ITEMS } from './rules';
 
 /** A check-in's own trackers, and the inputs of its formulas. */
 const MOST_TRACKERS = 4 * MOST_ITEMS;

@@ -1,7 +1,8 @@
 import type { Catalog, Tracker } from '@/lib/catalog';
 import { entryValue } from '@/lib/catalog/values';
-import { scaleTopOf } from '@/lib/kinds';
+import { kindOf, scaleTopOf } from '@/lib/kinds';
 import type { Entry } from '@/lib/records';
+import type { TrackerKind } from '@/lib/records/trackers';
 
 /**
  * What a new entry's `kind` holds. It is left out until the tracker has had more than one, which keeps entries small.
@@ -19,3 +20,9 @@ export function readsOtherKind(catalog: Catalog, tracker: Tracker, logged: Logge
   const [value, top] = [entryValue(catalog, tracker, logged), scaleTopOf(tracker)];
   return value !== null && (top === undefined || (Number.isInteger(value) && value >= 1 && value <= top));
 }
+
+export const isAnswer = (kind: TrackerKind): boolean => kindOf({ kind }).measure === 'yes';
+
+/** The number that a kind reads in a stored one. A count of 2 that became a yes/no is one yes. */
+export const readAs = ({ kind }: Pick<Tracker, 'kind'>, value: number): number =>
+  isAnswer(kind) ? Number(value > 0) : value;

@@ -1,6 +1,7 @@
 import type { Catalog, Tracker } from '@/lib/catalog/types';
 import { starsOf } from '@/lib/catalog/values';
-import { hasSetting, kindOf, takesAmounts } from '@/lib/kinds';
+import { isAnswer } from '@/lib/entries/logged-kind';
+import { hasSetting, takesAmounts } from '@/lib/kinds';
 import type { TrackerKind } from '@/lib/records/trackers';
 import type { Message } from '@/lib/text/problem';
 
@@ -17,8 +18,6 @@ export interface LoggedValues {
   inOtherUnits: boolean;
 }
 
-const isAnswer = (kind: TrackerKind): boolean => kindOf({ kind }).measure === 'yes';
-
 /** Whether entries could be read as another kind at all: a count as yes or no, a scale as stars, and back. */
 export function mayBecome(tracker: Tracker, kind: TrackerKind, { units }: Pick<Catalog, 'units'>): boolean {
   if (kind === tracker.kind) return true;
@@ -26,10 +25,6 @@ export function mayBecome(tracker: Tracker, kind: TrackerKind, { units }: Pick<C
   if (!takesAmounts(tracker) || tracker.meter) return false;
   return isAnswer(kind) ? !units.get(tracker.unitId)?.symbol : hasSetting({ kind }, 'stars') && tracker.unitId === null;
 }
-
-/** The number that a kind reads in a stored one. A count of 2 that became a yes/no is one yes. */
-export const readAs = ({ kind }: Pick<Tracker, 'kind'>, value: number): number =>
-  isAnswer(kind) ? Number(value > 0) : value;
 
 function canRead(changed: Pick<Tracker, 'kind' | 'max'>, value: number): boolean {
   if (hasSetting(changed, 'stars')) return Number.isInteger(value) && value >= 1 && value <= starsOf(changed);

@@ -9,15 +9,6 @@ export default {
   ofCheckin: 'Shared with its check-in',
   pickTracker: 'Log to which tracker?',
   noTrackers: 'Create a tracker first. This will wait here for it.',
-  kinds: {
-    photo: 'Photo',
-    voice: 'Voice note',
-    text: 'Text',
-    link: 'Link',
-    place: 'Location',
-    weather: 'Weather',
-    calendarNote: 'Calendar',
-  },
   remove: {
     photo: 'Remove photo {{number}}',
     voice: 'Remove voice note',
@@ -39,7 +30,6 @@ export default {
   photoOf: 'Photo {{number}} of {{total}}',
   zoomIn: 'Zoom in',
   zoomOut: 'Zoom out',
-  open: 'Open entry: {{kinds}}',
   previous: 'Previous photo',
   next: 'Next photo',
   arriving: 'Still arriving',

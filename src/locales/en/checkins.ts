@@ -1,13 +1,7 @@
 export default {
   new: 'New check-in',
-  start: 'Start check-in',
-  startShort: 'Start',
-  startNamed: 'Start check-in: {{name}}',
   count_one: '{{count, figure}} check-in',
   count_other: '{{count, figure}} check-ins',
-  notDone: 'Not done yet',
-  doneToday: 'Done today, {{time}}',
-  lastDone: 'Last done {{when}}',
   nothingToLog: 'This check-in has no trackers left to log. Add one, or restore one from Recently Deleted.',
   empty: {
     title: 'Log several things in one pass',

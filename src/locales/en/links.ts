@@ -1,6 +1,4 @@
 export default {
-  title: 'What goes with {{name}}',
-  open: 'What goes with it',
   command: 'What Goes With It',
   strength: { clear: 'A clear link', likely: 'A likely link', none: 'No clear link', tooEarly: 'Too early to tell' },
   notCause: 'Things that go together may not cause each other.',

@@ -26,10 +26,8 @@ export default {
   },
   now: 'Lock now',
   command: 'Lock Now',
-  hiddenLocked: 'Hidden trackers are locked',
   method: { question: 'How do you want to unlock?', system: 'Use this computer’s sign-in', pin: 'Use a PIN' },
   locked: 'Notchbook is locked',
-  reason: 'Unlock Notchbook',
   unlock: 'Unlock',
   pin: {
     label: 'PIN',
@@ -60,9 +58,6 @@ export default {
   },
   more: { title: 'More', encryption: 'Sync folder encryption', on: 'On', off: 'Off', noFolder: 'Sync is off' },
   hidden: {
-    name: 'Hidden tracker',
-    title: 'This tracker is hidden',
-    text: 'Turn on Show Hidden to see it.',
     share: {
       title: 'This check-in uses a hidden tracker',
       message: 'The file will have its name and settings, but no entries.',

@@ -1,13 +1,6 @@
 export default {
   title: 'Purchases',
   promise: 'Pay once and keep it, on all your devices. No subscription.',
-  locked: {
-    unlimited: 'The free version holds {{limit}} trackers. Unlock more, or delete one to make room.',
-    attachments: 'You’ve used your free try of weather and calendar. What it captured stays.',
-    calculated: 'The free version makes one calculated field. Any that you have keep working.',
-    connected: 'You’ve used your free connected tracker. It keeps working.',
-    automations: 'You’ve used your free automation. It keeps working.',
-  },
   products: {
     unlimited: {
       name: 'Unlimited trackers',

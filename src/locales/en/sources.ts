@@ -5,7 +5,6 @@ export default {
   freeTry: 'Your first connected tracker is free.',
   usesFreeTry: 'Connecting this uses your one free try.',
   unlock: 'Unlock more',
-  stale: 'Stale',
   added: 'Connected',
   sections: {
     connected: 'Your sources',

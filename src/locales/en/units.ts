@@ -9,8 +9,6 @@ export default {
   invent: 'Use “{{text}}” as a unit',
   choose: 'Choose a unit',
   all: 'All units',
-  sized: '{{unit}} of {{size}}',
-  stars: 'stars',
   variants: { us: 'US', uk: 'UK', metric: 'metric' },
   categories: {
     custom: 'Your units',

@@ -11,15 +11,6 @@ export default {
   ofCheckin: 'Compartido con su rutina',
   pickTracker: '¿En qué seguimiento lo anotas?',
   noTrackers: 'Crea primero un seguimiento. Esto te esperará aquí.',
-  kinds: {
-    photo: 'Foto',
-    voice: 'Nota de voz',
-    text: 'Texto',
-    link: 'Enlace',
-    place: 'Ubicación',
-    weather: 'Clima',
-    calendarNote: 'Calendario',
-  },
   remove: {
     photo: 'Quitar la foto {{number}}',
     voice: 'Quitar la nota de voz',
@@ -41,7 +32,6 @@ export default {
   photoOf: 'Foto {{number}} de {{total}}',
   zoomIn: 'Acercar',
   zoomOut: 'Alejar',
-  open: 'Abrir la entrada: {{kinds}}',
   previous: 'Foto anterior',
   next: 'Foto siguiente',
   arriving: 'En camino',

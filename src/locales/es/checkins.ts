@@ -2,14 +2,8 @@ import type en from '@/locales/en/checkins';
 
 export default {
   new: 'Nueva rutina',
-  start: 'Empezar rutina',
-  startShort: 'Empezar',
-  startNamed: 'Empezar rutina: {{name}}',
   count_one: '{{count, figure}} rutina',
   count_other: '{{count, figure}} rutinas',
-  notDone: 'Aún sin hacer',
-  doneToday: 'Hecha hoy, {{time}}',
-  lastDone: 'Última vez: {{when}}',
   nothingToLog: 'A esta rutina no le quedan seguimientos que anotar. Añade uno, o restaura uno eliminado.',
   empty: {
     title: 'Anota varias cosas de una vez',

@@ -1,8 +1,6 @@
 import type en from '@/locales/en/links';
 
 export default {
-  title: 'Relaciones de {{name}}',
-  open: 'Ver relaciones',
   command: 'Ver relaciones',
   strength: {
     clear: 'Una relación clara',

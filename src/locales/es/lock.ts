@@ -28,10 +28,8 @@ export default {
   },
   now: 'Bloquear ahora',
   command: 'Bloquear ahora',
-  hiddenLocked: 'Los seguimientos ocultos están bloqueados',
   method: { question: '¿Cómo quieres desbloquear?', system: 'Usar el inicio de sesión del equipo', pin: 'Usar un PIN' },
   locked: 'Notchbook está bloqueado',
-  reason: 'Desbloquear Notchbook',
   unlock: 'Desbloquear',
   pin: {
     label: 'PIN',
@@ -69,9 +67,6 @@ export default {
     noFolder: 'Sin sincronizar',
   },
   hidden: {
-    name: 'Seguimiento oculto',
-    title: 'Este seguimiento está oculto',
-    text: 'Activa Mostrar ocultos para verlo.',
     share: {
       title: 'Incluye un seguimiento oculto',
       message: 'El archivo tendrá su nombre y sus ajustes, pero ninguna entrada.',

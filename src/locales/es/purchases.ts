@@ -3,13 +3,6 @@ import type en from '@/locales/en/purchases';
 export default {
   title: 'Compras',
   promise: 'Paga una vez y consérvalo en todos tus dispositivos. Sin suscripción.',
-  locked: {
-    unlimited: 'La versión gratuita admite {{limit}} seguimientos. Desbloquea más o elimina uno para hacer sitio.',
-    attachments: 'Ya usaste tu prueba gratuita de clima y calendario. Lo que capturó se conserva.',
-    calculated: 'La versión gratuita crea un solo campo calculado. Los que ya tengas siguen funcionando.',
-    connected: 'Ya usaste tu seguimiento conectado gratuito. Sigue funcionando.',
-    automations: 'Ya usaste tu automatización gratuita. Sigue funcionando.',
-  },
   products: {
     unlimited: {
       name: 'Seguimientos ilimitados',

@@ -7,7 +7,6 @@ export default {
   freeTry: 'Tu primer seguimiento conectado es gratis.',
   usesFreeTry: 'Al conectarlo usas tu única prueba gratuita.',
   unlock: 'Desbloquear más',
-  stale: 'Sin actualizar',
   added: 'Conectado',
   sections: {
     connected: 'Tus fuentes',

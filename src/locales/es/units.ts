@@ -11,8 +11,6 @@ export default {
   invent: 'Usar «{{text}}» como unidad',
   choose: 'Elige una unidad',
   all: 'Todas las unidades',
-  sized: '{{unit}} de {{size}}',
-  stars: 'estrellas',
   variants: { us: 'EE. UU.', uk: 'R. U.', metric: 'sist. métrico' },
   categories: {
     custom: 'Tus unidades',

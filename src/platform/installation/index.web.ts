@@ -1,4 +1,3 @@
-import { Workbox } from 'workbox-window';
 import { createStore } from 'zustand';
 
 import { createEmitter } from '@/lib/async/emitter';
@@ -26,7 +25,7 @@ const state = createStore<InstallationState>(() => ({
 }));
 const launches = createEmitter<Launch>();
 let installPrompt: InstallPrompt | undefined;
-let worker: Workbox | undefined;
+let starting: Promise<void> | undefined;
 
 const keepStorage = async (): Promise<void> => state.setState({ storageKept: await navigator.storage.persist() });
 
@@ -42,18 +41,18 @@ window.addEventListener('appinstalled', () => {
   void keepStorage();
 });
 
-function startWorker(): Workbox {
+async function startWorker(): Promise<void> {
+  const { Workbox } = await import('workbox-window');
   const started = new Workbox('/service-worker.js');
   started.addEventListener('waiting', () => state.setState({ updateReady: true }));
   // Both calls fail if the server isn't running, and the installed version just keeps working.
   started.register().catch(() => undefined);
   window.addEventListener('focus', () => void started.update().catch(() => undefined));
-  return started;
 }
 
 export const installation: Installation | null = {
   start() {
-    worker ??= startWorker();
+    starting ??= startWorker().catch(() => undefined);
     void keepStorage();
     let opening = true;
     // The browser hands over waiting launches during this call, the window's own first, and again after a reload.

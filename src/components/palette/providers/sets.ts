@@ -1,7 +1,8 @@
 import { describeMoment } from '@/lib/capture/moments';
 import type { Tracker } from '@/lib/catalog/types';
-import { checkinNameProblem, trackersOf } from '@/lib/checkins/checkins';
+import { trackersOf } from '@/lib/checkins/checkins';
 import { describeSet } from '@/lib/checkins/logged';
+import { checkinNameProblem } from '@/lib/checkins/rules';
 import { describeSetOffer, setOfferFor, setOffersFor, type SetOffer } from '@/lib/library/set-offers';
 import type { LogReading } from '@/lib/phrases/log-line';
 import { readSetLine } from '@/lib/phrases/set-line';

@@ -1,6 +1,7 @@
 import { greatest } from 'd3-array';
 
-import { checkinsOf, MOST_ITEMS, trackersOf, type Checkin } from '@/lib/checkins/checkins';
+import { checkinsOf, trackersOf, type Checkin } from '@/lib/checkins/checkins';
+import { MOST_ITEMS } from '@/lib/checkins/rules';
 import { countsMoney } from '@/lib/checkins/splits';
 import { hasSetting, kindOf, takesAmounts } from '@/lib/kinds';
 import { firstFew } from '@/lib/text/letters';
