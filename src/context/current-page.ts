@@ -36,5 +36,8 @@ export function showsLinkedScreen(): boolean {
 /** Tells whether the tab around a query is the one on show. */
 export const TabShownContext = createContext<() => boolean>(() => true);
 
+/** True inside a screen that is drawn out of sight, ahead of its opening. */
+export const PreloadedContext = createContext(false);
+
 /** Emits when a card is added on this device. A card that arrives by sync must not scroll the page. */
 export const addedCards = perApp(() => createEmitter<void>());

@@ -48,12 +48,15 @@ export class QueryCache {
   });
   /** Tells what a commit changed, just before the queries that read it run again. */
   readonly changes = createEmitter<(reads: Reads) => boolean>();
+  /** Goes up with each of those changes. */
+  edition = 0;
   private readonly read: ReturnType<typeof batchedReads>;
   private refreshing: Promise<unknown> = Promise.resolve();
 
   constructor({ store, services }: App) {
     this.read = batchedReads(store);
     watchChanges(store, (isAffected) => {
+      this.edition++;
       this.changes.emit(isAffected);
       this.refresh(({ reads }) => isAffected(reads));
     });

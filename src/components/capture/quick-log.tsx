@@ -4,10 +4,12 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { useApp } from '@/context/app';
 import { prefillOf, withTextsAsInput, type LogPrefill } from '@/context/log-prefills';
 import { useCalendar, useCatalog, useLiveQuery, useT } from '@/hooks';
+import { useAtOpening } from '@/hooks/use-at-opening';
 import type { Tracker } from '@/lib/catalog';
 import { pairOf } from '@/lib/checkins/pairs';
 import { holdsText, isLoggable } from '@/lib/kinds';
 import { ANY_TRACKER } from '@/operations/open-log';
+import { queryCache } from '@/queries/cache';
 import { once } from '@/queries/define';
 import { everyOverview } from '@/queries/overview';
 
@@ -23,13 +25,16 @@ export function QuickLog(): ReactNode {
   const id = params.id === ANY_TRACKER ? picked : params.id;
   const prefill = prefillOf(params.prefill) ?? BLANK;
   const catalog = useCatalog();
+  const cache = queryCache(useApp());
+  // A form that was preloaded starts again if what it started from has changed since.
+  const start = useAtOpening(() => `${cache.edition} ${params.prefill}`);
   const pair = pairOf(catalog, { id: id ?? '' });
   // One number of a pair is logged with the other, unless a link or another app has brought something for it alone.
   if (pair && prefill.input === undefined && !prefill.photos && !prefill.texts)
     return <Redirect href={{ pathname: '/run/[id]', params: { id: pair.checkinId, prefill: params.prefill } }} />;
   if (!id) return <TrackerChoice prefill={prefill} onPick={setPicked} />;
   const tracker = catalog.trackerById.get(id);
-  return tracker ? <TrackerLog key={id} tracker={tracker} prefill={prefill} /> : <Unavailable />;
+  return tracker ? <TrackerLog key={`${id} ${start}`} tracker={tracker} prefill={prefill} /> : <Unavailable />;
 }
 
 function TrackerLog({ tracker, prefill }: { tracker: Tracker; prefill: LogPrefill }): ReactNode {

@@ -1,10 +1,11 @@
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { create } from 'zustand';
 
 import { useApp } from '@/context/app';
 import { asProblem } from '@/context/notices';
 import { SHOW_HIDDEN, usePreference } from '@/context/preferences';
 import { useCalendar, useFormatContext, useLiveQuery, useOverviews } from '@/hooks';
+import { useAtOpening } from '@/hooks/use-at-opening';
 import { memberIdsOf } from '@/lib/catalog/values';
 import { readLogDays } from '@/lib/phrases/log-days';
 import { loadDateReader, readLogLine, type DateReader } from '@/lib/phrases/log-line';
@@ -36,7 +37,7 @@ export function useAnswers(line: string): Answers {
   const calendar = useCalendar();
   const showHidden = usePreference(SHOW_HIDDEN);
   const overviews = useOverviews().data;
-  const [commands] = useState(() => gatherCommands(app));
+  const commands = useAtOpening(() => gatherCommands(app));
   const { dates, failure } = useDateReader();
 
   const query = line.trim();

@@ -12,7 +12,6 @@ import {
 
 import { QuickLogForm } from '@/components/capture/quick-log-form';
 import { NewTracker } from '@/components/editor/tracker-editor';
-import { Palette } from '@/components/palette/palette';
 import { prefetchDetail } from '@/components/trackers/prefetch-detail';
 import { TrackerDetail } from '@/components/trackers/tracker-detail';
 import { Boundary } from '@/components/ui';
@@ -35,8 +34,9 @@ function scenesFor({ trackers }: Catalog): ReactNode[] {
     <QuickLogForm key={tracker.id} tracker={tracker} latest={undefined} prefill={{}} />
   ));
   const detail = trackers.slice(0, 1).map(({ id }) => <TrackerDetail key={id} id={id} days={undefined} />);
-  const palette = useLayout.getState().dense ? [<Palette key="palette" />] : [];
-  return [...forms, ...detail, <NewTracker key="editor" />, ...palette];
+  // A computer has its editor preloaded.
+  const editor = useLayout.getState().dense ? [] : [<NewTracker key="editor" />];
+  return [...forms, ...detail, ...editor];
 }
 
 /** Waits for a lull that isn't just the gap between two presses. Returns a function that cancels it. */

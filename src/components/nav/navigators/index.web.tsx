@@ -2,12 +2,14 @@
 
 import './scenes.css';
 
+import { sort } from 'd3-array';
 import { Navigator, TabRouter } from 'expo-router';
 import { Activity, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { HiddenGate } from '@/components/nav/hidden-gate';
 import { Box } from '@/components/ui/primitives';
+import { PreloadedContext } from '@/context/current-page';
 
 import { usePreloading, withAskedParams, type StackState } from './preloading.web';
 import { Tab } from './tab';
@@ -26,7 +28,9 @@ function Scene({ focused, shown, children }: { focused: boolean; shown: boolean;
 
 function StackScenes({ isOverlay }: ScreenStackProps): ReactNode {
   const { state, descriptors, describe, NavigationContent } = Navigator.useContext();
-  const routes = [...state.routes, ...(state as StackState).preloadedRoutes];
+  // Dialogs come first, so that opening one doesn't make React move the larger pages.
+  const preloaded = sort((state as StackState).preloadedRoutes, ({ name }) => !isOverlay(name));
+  const routes = [...state.routes, ...preloaded];
   const page = state.routes.findLastIndex(({ name }) => !isOverlay(name));
   usePreloading(routes, page < state.index);
   return (
@@ -36,9 +40,11 @@ function StackScenes({ isOverlay }: ScreenStackProps): ReactNode {
           // A preloaded screen is drawn when there is time, and runs no effects until it is opened.
           <Activity key={route.key} mode={index > state.index ? 'hidden' : 'visible'}>
             <Scene focused={index === state.index} shown={index >= page}>
+              <PreloadedContext value={index > state.index}>
               <HiddenGate params={route.params}>
                 {(descriptors[route.key] ?? describe(route, true)).render()}
               </HiddenGate>
+              </PreloadedContext>
             </Scene>
           </Activity>
         ))}

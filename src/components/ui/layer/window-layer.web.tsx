@@ -1,16 +1,27 @@
 import { DismissableLayer } from '@radix-ui/react-dismissable-layer';
 import { FocusScope } from '@radix-ui/react-focus-scope';
 import { hideOthers } from 'aria-hidden';
-import { useEffect, useLayoutEffect, useRef, useState, type CSSProperties, type ReactNode } from 'react';
+import { use, useEffect, useLayoutEffect, useRef, useState, type CSSProperties, type ReactNode } from 'react';
 import { createPortal } from 'react-dom';
 
 import { returnFocus } from '@/commands/page-items';
+import { PreloadedContext } from '@/context/current-page';
 import { reportOpen } from '@/context/dialogs';
 import { useLayout } from '@/context/layout';
+import { useAtOpening } from '@/hooks/use-at-opening';
 
 import type { WindowLayerProps } from './types';
 
 const COVER: CSSProperties = { position: 'fixed', inset: 0, display: 'flex', flexDirection: 'column', outline: 'none' };
+
+/** A preloaded dialog stays outside the page until its effects run, so that nothing can find it or give it focus. */
+function InPage({ element }: { element: HTMLElement }): null {
+  useLayoutEffect(() => {
+    document.body.append(element);
+    return () => element.remove();
+  }, [element]);
+  return null;
+}
 
 /**
  * Covers the window, traps focus, and gives it back on closing. Radix's whole Dialog would also turn off the page's
@@ -18,7 +29,9 @@ const COVER: CSSProperties = { position: 'fixed', inset: 0, display: 'flex', fle
  */
 export function WindowLayer({ label, onClose, onKey, overLock, children }: WindowLayerProps): ReactNode {
   const { dense } = useLayout();
-  const [opener] = useState(() => document.activeElement as HTMLElement | null);
+  const opener = useAtOpening(() => document.activeElement as HTMLElement | null);
+  const isPreloaded = use(PreloadedContext);
+  const [home] = useState(() => (isPreloaded ? document.createElement('div') : document.body));
   const cover = useRef<HTMLDivElement>(null);
 
   useLayoutEffect(() => reportOpen(), []);
@@ -52,9 +65,10 @@ export function WindowLayer({ label, onClose, onKey, overLock, children }: Windo
         onKeyDownCapture={(event) => event.currentTarget.contains(event.target as Node) && onKey?.(event)}
         style={COVER}
       >
+        {home !== document.body && <InPage element={home} />}
         {children}
       </DismissableLayer>
     </FocusScope>,
-    document.body,
+    home,
   );
 }
