@@ -87,8 +87,11 @@ export function menuGroups(menu: MenuName, context: CommandContext): MenuItem[][
   return [...groups.values()].map((group) => group.map(({ item }) => item));
 }
 
+export const paletteCommands = (context: CommandContext): Command[] =>
+  COMMANDS.filter((command) => command.inPalette !== false && applies(command, context));
+
 export function paletteItems(context: CommandContext): MenuItem[] {
-  return COMMANDS.filter((command) => command.inPalette !== false)
+  return paletteCommands(context)
     .map((command) => itemFor(command, context))
     .filter((item) => !item.disabled);
 }

@@ -10,6 +10,7 @@ import {
   type RefObject,
 } from 'react';
 
+import { logEntry } from '@/actions/entries';
 import { QuickLogForm } from '@/components/capture/quick-log-form';
 import { NewTracker } from '@/components/editor/tracker-editor';
 import { prefetchDetail } from '@/components/trackers/prefetch-detail';
@@ -18,10 +19,11 @@ import { Boundary } from '@/components/ui';
 import { useApp } from '@/context/app';
 import { useDialogs } from '@/context/dialogs';
 import { useLayout } from '@/context/layout';
+import type { Store } from '@/db/store';
 import { useCatalog } from '@/hooks';
 import type { Catalog } from '@/lib/catalog';
 import { groupBy } from '@/lib/collections';
-import { isLoggable } from '@/lib/kinds';
+import { isLoggable, takesAmounts } from '@/lib/kinds';
 
 const QUIET_MS = 1000;
 const INPUTS = ['keydown', 'pointerdown', 'pointerup'];
@@ -37,6 +39,18 @@ function scenesFor({ trackers }: Catalog): ReactNode[] {
   // A computer has its editor preloaded.
   const editor = useLayout.getState().dense ? [] : [<NewTracker key="editor" />];
   return [...forms, ...detail, ...editor];
+}
+
+/** Logs an entry in a transaction that is never committed, so that a real save finds its statements prepared. */
+function rehearseSave(store: Store): void {
+  const tracker = store.catalog.trackers.find(takesAmounts);
+  if (!tracker) return;
+  const rolledBack = store.write(async (tx) => {
+    await logEntry(tx, { trackerId: tracker.id, value: 1 });
+    await tx.recount();
+    throw new Error('Only a rehearsal');
+  });
+  rolledBack.catch(() => undefined);
 }
 
 /** Waits for a lull that isn't just the gap between two presses. Returns a function that cancels it. */
@@ -77,6 +91,7 @@ export function Rehearsal(): ReactNode {
   useEffect(() => {
     const [first] = app.store.catalog.trackers;
     if (first) prefetchDetail(app, first);
+    rehearseSave(app.store);
   }, [app]);
 
   useEffect(() => {

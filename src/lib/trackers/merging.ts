@@ -9,12 +9,16 @@ export function mergeProblem(a: Tracker, b: Tracker): Message | undefined {
   return a.meter === b.meter ? undefined : { key: 'trackers.merge.problem.meter' };
 }
 
+const canMerge = (tracker: Tracker, other: Tracker): boolean => !isConcealed(other) && !mergeProblem(tracker, other);
+
 export const mergeCandidates = (catalog: Catalog, tracker: Tracker): Tracker[] =>
-  catalog.trackers.filter((other) => !isConcealed(other) && !mergeProblem(tracker, other));
+  catalog.trackers.filter((other) => canMerge(tracker, other));
 
 /** The other tracker of the same name, from either side, where the two can be merged. */
 export const twinOf = (catalog: Catalog, tracker: Tracker): Tracker | undefined =>
-  mergeCandidates(catalog, tracker).find((other) => other.id === tracker.twinOfId || other.twinOfId === tracker.id);
+  catalog.trackers.find(
+    (other) => (other.id === tracker.twinOfId || other.twinOfId === tracker.id) && canMerge(tracker, other),
+  );
 
 /** What the user should know before `other`'s entries are read with `kept`'s settings. */
 export function mergeCaution(catalog: Catalog, kept: Tracker, other: Tracker): Message | undefined {

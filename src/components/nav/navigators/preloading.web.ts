@@ -8,52 +8,43 @@ import { useCurrentPage } from '@/context/current-page';
 import { useLayout } from '@/context/layout';
 import { queryCache } from '@/queries/cache';
 
-/** What a computer's keys open, by the name of its route. */
+/** What a computer's keys open, by the name of its route. The likeliest comes first, since they are drawn in turn. */
 const BEHIND_KEYS: Record<string, Href> = {
   '(sheets)/search': '/search',
   '(forms)/new-tracker': '/new-tracker',
   today: '/today',
   week: '/week',
 };
-/** Long enough for the screen on show to have settled. */
-const DELAY_MS = { quickLog: 200, behindKeys: 400 };
+/** Long enough for the screen on show to have been painted with its answers. */
+const DELAY_MS = 150;
 
-function useQuickLogPreloaded(canPreload: boolean): void {
+/** Has Quick Log for the tracker on show drawn out of sight, and on a computer whatever else a key has to uncover. */
+export function usePreloading(present: readonly { name: string }[], isBusy: boolean): void {
   const app = useApp();
+  const canPreload = useDeferredLoaded() && !isBusy;
+
+  const preload = useEffectEvent(() => {
+    const id = currentTarget(app).trackerId;
+    // This replaces the one that was drawn for another tracker, or before a change.
+    if (id) router.prefetch({ pathname: '/log/[id]', params: { id } });
+    if (!useLayout.getState().dense) return;
+    for (const [route, href] of Object.entries(BEHIND_KEYS))
+      if (!present.some(({ name }) => name === route)) router.prefetch(href);
+  });
+
   useEffect(() => {
     if (!canPreload) return;
-    let timer: ReturnType<typeof setTimeout>;
-    const preload = (): void => {
-      const id = currentTarget(app).trackerId;
-      if (id) router.prefetch({ pathname: '/log/[id]', params: { id } });
-    };
-    const preloadSoon = (): void => {
+    let timer = setTimeout(preload, DELAY_MS);
+    const startOver = (): void => {
       clearTimeout(timer);
-      timer = setTimeout(preload, DELAY_MS.quickLog);
+      timer = setTimeout(preload, DELAY_MS);
     };
-    const stops = [useCurrentPage.subscribe(preloadSoon), queryCache(app).changes.subscribe(preloadSoon)];
-    preloadSoon();
+    const stops = [useCurrentPage.subscribe(startOver), queryCache(app).changes.subscribe(startOver)];
     return () => {
       clearTimeout(timer);
       for (const stop of stops) stop();
     };
   }, [app, canPreload]);
-}
-
-/** Has Quick Log for the tracker on show drawn out of sight, and on a computer whatever else a key has to uncover. */
-export function usePreloading(present: readonly { name: string }[], isBusy: boolean): void {
-  const { dense } = useLayout();
-  const canPreload = useDeferredLoaded() && !isBusy;
-  useQuickLogPreloaded(canPreload);
-
-  const missing = Object.keys(BEHIND_KEYS).filter((wanted) => !present.some(({ name }) => name === wanted));
-  const isDue = canPreload && dense && missing.length > 0;
-  const preload = useEffectEvent(() => missing.forEach((name) => router.prefetch(BEHIND_KEYS[name])));
-  useEffect(() => {
-    if (!isDue) return;
-    const timer = setTimeout(preload, DELAY_MS.behindKeys);
-    return () => clearTimeout(timer);
-  }, [isDue]);
 }
 
 export type StackState = StackNavigationState<Record<string, object | undefined>>;

@@ -1,4 +1,4 @@
-import { commandContext, paletteItems, type MenuItem } from '@/commands/menu-items';
+import { commandContext, paletteCommands, paletteItems, type MenuItem } from '@/commands/menu-items';
 import type { PaletteItem, PaletteProvider } from '@/components/palette/types';
 import { SETTINGS_TABS, type SettingsTab } from '@/constants/destinations';
 import type { App } from '@/context/app';
@@ -43,7 +43,7 @@ export function gatherCommands(app: App): PaletteItem[] {
   const context = commandContext(app);
   const all = paletteItems(context);
   const target = context.tracker ?? findCheckin(context.catalog, context.checkinId);
-  const general = new Set(paletteItems(commandContext(app, {})).map(({ id }) => id));
+  const general = new Set(paletteCommands(commandContext(app, {})).map(({ id }) => id));
   return [
     ...all.filter(({ id }) => !general.has(id)).flatMap((item) => itemsOf(item, target?.name)),
     ...all.filter(({ id }) => general.has(id)).flatMap((item) => itemsOf(item)),
