@@ -17,7 +17,7 @@ const SOURCE_FILES = [
   'package-lock.json',
   'scripts/compile-hints.ts',
   'scripts/manifests.ts',
-  'scripts/script-order.ts',
+  'scripts/start-page.ts',
   'scripts/service-worker.ts',
 ];
 

@@ -41,9 +41,9 @@ function StackScenes({ isOverlay }: ScreenStackProps): ReactNode {
           <Activity key={route.key} mode={index > state.index ? 'hidden' : 'visible'}>
             <Scene focused={index === state.index} shown={index >= page}>
               <PreloadedContext value={index > state.index}>
-              <HiddenGate params={route.params}>
-                {(descriptors[route.key] ?? describe(route, true)).render()}
-              </HiddenGate>
+                <HiddenGate params={route.params}>
+                  {(descriptors[route.key] ?? describe(route, true)).render()}
+                </HiddenGate>
               </PreloadedContext>
             </Scene>
           </Activity>
