@@ -6,7 +6,7 @@ import { createTracker } from './support/trackers';
 
 /** Waits until the app has twice had nothing to do, which is when it draws screens out of sight. */
 async function rest(page) {
-  for (const _ of [1, 2]) {
+  for (let lull = 0; lull < 2; lull++) {
     await page.waitForTimeout(400);
     await page.evaluate(() => new Promise((resolve) => requestIdleCallback(resolve)));
   }
