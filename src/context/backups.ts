@@ -2,7 +2,7 @@ import { create } from 'zustand';
 
 import type { Message } from '@/lib/text/problem';
 import type { Preview } from '@/transfer/backup/preview';
-import type { RestoreMode } from '@/transfer/backup/restore';
+import type { RestoreMode } from '@/transfer/backup/apply-differences';
 
 /** The state of the daily and safety backups. `revision` rises whenever their lists may have changed. */
 export const useBackupStatus = create(() => ({ revision: 0, dailyFailed: false }));

@@ -10,7 +10,7 @@ import type { Transaction } from './transaction';
 export type Step = (tx: Transaction, size: number) => Promise<boolean>;
 
 /** A batch that is called until `step` has nothing left. */
-export function repeating(sized: SizedBatch, step: Step): Batch {
+function repeating(sized: SizedBatch, step: Step): Batch {
   const counted: Step = async (tx, size) => {
     const hasMore = await step(tx, size);
     // Left to the commit, the counting of several steps would come at once.

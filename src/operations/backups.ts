@@ -1,7 +1,7 @@
 import type { App } from '@/context/app';
 import { translate } from '@/context/language';
 import { notify, notifyFailure } from '@/context/notices';
-import { pacer } from '@/lib/async/pacer';
+import { backgroundPacer } from '@/lib/async/pacer';
 import { ENCRYPTED_BACKUP_EXTENSION } from '@/lib/files/folder-names';
 import { dayOf, isoDate, momentNow } from '@/lib/time/days';
 import type { Produce } from '@/platform/files/types';
@@ -17,7 +17,7 @@ export const backupDevice = ({ store, services }: App): BackupDevice => ({
   store,
   crypto: services.crypto,
   media: services.media,
-  pause: pacer(),
+  pause: backgroundPacer(),
   safetyBackups: services.files.safetyBackups,
   appVersion: services.device.appVersion,
 });

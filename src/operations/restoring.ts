@@ -7,9 +7,10 @@ import { readJournal } from '@/db/repos/jobs';
 import { atMost } from '@/lib/async/waiting';
 import { ENCRYPTED_BACKUP_EXTENSION, mediaHashIn } from '@/lib/files/folder-names';
 import type { IncomingFile } from '@/platform/file-picker/types';
+import { StalePreview, type RestoreMode } from '@/transfer/backup/apply-differences';
 import { previewRestore, type Preview } from '@/transfer/backup/preview';
 import { openBackup, type Backup } from '@/transfer/backup/read';
-import { restore, StalePreview, type RestoreMode } from '@/transfer/backup/restore';
+import { restore } from '@/transfer/backup/restore';
 import { listSafetyBackups } from '@/transfer/backup/safety';
 import type { Progress } from '@/transfer/progress';
 

@@ -1,7 +1,7 @@
 import { perApp, type App } from '@/context/app';
 import { asProblem } from '@/context/notices';
 import { syncStart, useSync } from '@/context/sync';
-import { pacer } from '@/lib/async/pacer';
+import { backgroundPacer } from '@/lib/async/pacer';
 import { atMost } from '@/lib/async/waiting';
 import { deviceName, replaceUsualName, syncNow } from '@/operations/sync';
 import { SyncEngine } from '@/sync/engine';
@@ -14,7 +14,7 @@ export const startSync = perApp(async (app): Promise<void> => {
   // If the saved folder can't be read, act as if there is none. Choosing it again loses nothing.
   const folder = await syncFolders.remembered().catch(() => null);
   const identity = { platform: device.platform, name: () => deviceName(app), onNameTaken: replaceUsualName };
-  const engine = new SyncEngine({ store, crypto, secrets, media, pause: pacer(), ...identity }, folder);
+  const engine = new SyncEngine({ store, crypto, secrets, media, pause: backgroundPacer(), ...identity }, folder);
   const schedule = keepInSync(engine, { store, lifecycle, onFault: asProblem });
   useSync.setState({ ...engine.state, started: true });
   engine.subscribe((state) => useSync.setState(state));

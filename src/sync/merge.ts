@@ -25,6 +25,8 @@ import type { RecordsFile } from './records-file';
 
 /** Anything smaller is merged too quickly for a progress bar to be useful. */
 const BYTES_WORTH_SHOWING = 50_000;
+/** The progress bar is drawn only this many times, because drawing it at every step slows the merge. */
+const PROGRESS_STEPS = 25;
 const SMALL_FILES = { bytes: 2000, perGroup: 32 };
 
 interface MergeResult {
@@ -124,10 +126,10 @@ export async function mergeFiles(sync: SyncContext, listed: readonly FolderFile[
   let done = 0;
   let merged = false;
   for (const group of groups) {
-    const report = (share: number): void =>
-      sync.report(
-        total < BYTES_WORTH_SHOWING ? null : { task: 'reading', share: (done + share * bytesIn(group)) / total },
-      );
+    const report = (share: number): void => {
+      const steps = Math.floor((PROGRESS_STEPS * (done + share * bytesIn(group))) / total);
+      sync.report(total < BYTES_WORTH_SHOWING ? null : { task: 'reading', share: steps / PROGRESS_STEPS });
+    };
     const readable: NamedFile[] = [];
     for (const [index, content] of (await readNext()).entries()) {
       if (typeof content === 'string') await sync.fileIndex.refuse(group[index], content);

@@ -20,7 +20,7 @@ const GZIP_MAGIC = [0x1f, 0x8b];
 
 // Work is cut into slices of a few milliseconds.
 const LINES_A_SLICE = 500;
-const TEXT_SLICE = 64 * 1024;
+const TEXT_SLICE = 16 * 1024;
 
 const MARKER = v.object({ format: v.literal(FORMAT), version: v.number() });
 
@@ -71,6 +71,7 @@ export async function packFile(tools: CodecTools, header: Header, lines: readonl
     slices.push(strToU8(`${slice.join('\n')}\n`));
   }
   const text = concatBytes(...slices.splice(0));
+  await tools.pause();
   const sha256 = await tools.crypto.sha256(text);
   const packed: Uint8Array[] = [];
   const gzip = new Gzip({ level: 4, mem: 4, mtime: 0 }, (chunk) => packed.push(chunk));
@@ -93,7 +94,7 @@ const endsWithLength = ({ buffer, byteOffset, length }: Uint8Array, contentLengt
 export async function decodeLines({ pause }: CodecTools, text: Uint8Array): Promise<TypedVersion[] | 'malformed'> {
   const records: TypedVersion[] = [];
   for (let start = 0; start < text.length;) {
-    if (start > 0) await pause();
+    await pause();
     const end = text.indexOf(NEWLINE, start + TEXT_SLICE) + 1 || text.length;
     for (const line of strFromU8(text.subarray(start, end)).split('\n')) {
       if (line === '') continue;
@@ -119,6 +120,7 @@ export async function unpackFile(tools: CodecTools, packed: Uint8Array): Promise
   const header = v.safeParse(HEADER, firstLine);
   if (!header.success || !v.is(CHECKSUM, firstLine)) return 'malformed';
   const text = content.subarray(headerEnd);
+  await tools.pause();
   if ((await tools.crypto.sha256(text)) !== firstLine.sha256) return 'incomplete';
 
   const records = await decodeLines(tools, text);

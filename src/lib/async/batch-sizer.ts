@@ -18,13 +18,13 @@ export type SizedBatch = <Result>(
 export const allAtOnce: SizedBatch = (work) => work(Number.MAX_SAFE_INTEGER);
 
 /** Sizes each batch by how long the last one took, so that a fast device gets large batches and a slow one small ones. */
-export function batchSizer(clock: Pick<Clock, 'now'>): SizedBatch {
+export function batchSizer(clock: Pick<Clock, 'now'>, batchMs = BATCH_MS): SizedBatch {
   let size = BATCH_SIZES.least;
   return async (work, wasFull) => {
     const start = clock.now();
     const result = await work(size);
     // The short end of a list is quick on any device, so it can only make batches smaller.
-    const growth = Math.min(wasFull(result, size) ? MOST_GROWTH : 1, BATCH_MS / Math.max(1, clock.now() - start));
+    const growth = Math.min(wasFull(result, size) ? MOST_GROWTH : 1, batchMs / Math.max(1, clock.now() - start));
     size = clamp(Math.round(size * growth), BATCH_SIZES.least, BATCH_SIZES.most);
     return result;
   };

@@ -1,4 +1,4 @@
-import { nextTurn } from './next-turn';
+import { nextTurn, SHORTEST_SLICE_MS } from './next-turn';
 
 /** Half a frame. A press waits for this much, and for the step that overruns it. */
 const SLICE_MS = 8;
@@ -10,14 +10,17 @@ export type Pace = () => Promise<void>;
  * Lets presses and drawing through whenever a job has held the thread for a slice. It goes by time, because the same
  * step costs ten times as much on a phone as on a computer.
  */
-export function pacer(): Pace {
-  let sliceEnd = performance.now() + SLICE_MS;
+export function pacer(sliceMs = SLICE_MS): Pace {
+  let sliceEnd = performance.now() + sliceMs;
   return async () => {
     if (performance.now() < sliceEnd) return;
     await nextTurn();
-    sliceEnd = performance.now() + SLICE_MS;
+    sliceEnd = performance.now() + sliceMs;
   };
 }
+
+/** For work that goes on while SQLite writes. SQLite stands idle after each statement until the slice has ended. */
+export const backgroundPacer = (): Pace => pacer(SHORTEST_SLICE_MS);
 
 const ITEMS_A_STEP = 50;
 /** Loops share a slice, or many short ones in a row would never pause. */
@@ -37,11 +40,15 @@ export async function eachPaced<Item>(
 }
 
 /** `map` for items that each take a while. */
-export async function mapPaced<Item, Result>(items: Iterable<Item>, map: (item: Item) => Result): Promise<Result[]> {
+export async function mapPaced<Item, Result>(
+  items: Iterable<Item>,
+  map: (item: Item) => Result,
+  pace: Pace = loopPace,
+): Promise<Result[]> {
   const results: Result[] = [];
   for (const item of items) {
     results.push(map(item));
-    await loopPace();
+    await pace();
   }
   return results;
 }

@@ -18,7 +18,7 @@ export interface Tally {
   trackerNames: (string | null)[];
 }
 
-/** A range of ids in which the backup and this device differ. It is small enough to be written as one batch. */
+/** A range of ids, within one part of the backup, in which it and this device differ. */
 export interface Difference extends IdRange {
   type: RecordType;
   part: Part | undefined;
@@ -45,9 +45,18 @@ export function addToTally({ tallies }: Comparison, outcome: Outcome, type: Reco
   return tally;
 }
 
-function addDifference(comparison: Comparison, difference: Difference, plans: readonly RecordPlan[]): void {
+/** Joins a range to the one that it follows, since each ends with a short step. The catalog's ranges stay apart. */
+function joined(differences: Difference[], next: Difference): Difference {
+  const last = differences.at(-1);
+  const follows = last?.type === next.type && last.part === next.part && last.lastId === next.afterId;
+  if (follows && !isResident(next.type)) return Object.assign(last, { lastId: next.lastId });
+  differences.push(next);
+  return next;
+}
+
+function addDifference(comparison: Comparison, found: Difference, plans: readonly RecordPlan[]): void {
+  const difference = joined(comparison.differences, found);
   const { type } = difference;
-  comparison.differences.push(difference);
   for (const { outcome, shownAs, unlisted, ours } of plans) {
     difference[outcome === 'newer' ? 'newer' : 'changes']++;
     const tally = outcome && !unlisted ? addToTally(comparison, outcome, type) : undefined;

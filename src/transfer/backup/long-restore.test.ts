@@ -65,7 +65,7 @@ test('newer entries are deleted in turns too', async () => {
   await logMany(phone, water, 1);
   const totals = [];
   await phone.apply(await phone.preview(backup), 'replace', () => totals.push(totalOn(phone)));
-  expect([...new Set(await Promise.all(totals))]).toEqual([2475, 2450, 2375, 2275, 1975, 1575, 375, 0]);
+  expect([...new Set(await Promise.all(totals))]).toEqual([2475, 2450, 2350, 2250, 1850, 1450, 0]);
 });
 
 test('a cancel puts every entry back as it was, and no backup is made of the state between', async () => {
@@ -96,6 +96,18 @@ test('a cancel keeps what was edited or erased meanwhile, here or elsewhere', as
   await expect(phone.restore(backup)).rejects.toBeInstanceOf(Cancelled);
   await syncEach(phone, laptop);
   expect([await totalOn(phone), await totalOn(laptop)]).toEqual([6108, 6108]);
+});
+
+test('a cancel keeps an edit of an entry that the restore was about to change', async () => {
+  const { phone, ids, backup } = await changedSinceBackup();
+  let editing;
+  const edit = () => {
+    // The first step has written 25 entries, and planned the next 25.
+    editing ??= act(phone.store, editEntry, ids[30], { value: 77 });
+  };
+  cancelAfter(phone, () => editing);
+  await expect(phone.apply(await phone.preview(backup), 'keep', edit)).rejects.toBeInstanceOf(Cancelled);
+  expect(await totalOn(phone)).toBe(5075);
 });
 
 test('the start after a crash puts back changes that had not been synced, and syncs them', async () => {

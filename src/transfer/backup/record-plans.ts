@@ -52,7 +52,8 @@ const NEVER_SET_BACK: readonly RecordType[] = ['firing', 'timer'];
 const isLiving = (version: Version): boolean => version.deletedAt === null;
 
 /** A tracker's `kindHistory` only grows, even in a restore. */
-const contentOf = (type: RecordType, version: Version): object => ({ ...fieldsOf(type, version), kindHistory: null });
+const contentOf = (type: RecordType, version: Version): object =>
+  Object.assign(fieldsOf(type, version), { kindHistory: null });
 
 function differs(type: RecordType, { ours, theirs }: Pair): boolean {
   if (!ours) return true;

@@ -17,7 +17,7 @@ import { sqliteDriver } from '../../../test/support/sqlite-driver';
 import { act, openStore } from '../../../test/support/store';
 import { syncEach, temporaryDirectory, twoDevices } from '../../../test/support/sync-devices';
 import { BACKED_UP_TYPES } from './format';
-import { StalePreview } from './restore';
+import { StalePreview } from './apply-differences';
 import { listSafetyBackups } from './safety';
 
 const countsOf = ({ tallies }) =>

@@ -25,6 +25,8 @@ export interface ExportJob extends Scope {
 type PageVisitor = <Row>(nextPage: () => Promise<Row[]>, visit: (some: Row[]) => Promise<void>) => Promise<void>;
 
 const MOST_SORTED = 2000;
+/** All of a visit is spent on the JavaScript thread, so it is shorter than a step in the database. */
+const VISIT_MS = 12;
 
 /** Splits a range into contiguous parts so that no query sorts much more than `MOST_SORTED` entries. */
 function inPageRanges(range: DayRange, days: readonly DayRun[]): DayRange[] {
@@ -41,7 +43,7 @@ function inPageRanges(range: DayRange, days: readonly DayRun[]): DayRange[] {
 
 /** Returns a function that hands all that `nextPage` gives to `visit`, in steps that don't keep a press waiting. */
 export function pageVisitor({ clock }: Store): PageVisitor {
-  const [sized, pace] = [batchSizer(clock), pacer()];
+  const [sized, pace] = [batchSizer(clock, VISIT_MS), pacer()];
   return async (nextPage, visit) => {
     for (let page = await nextPage(); page.length > 0; page = await nextPage()) {
       for (let done = 0; done < page.length;) {
