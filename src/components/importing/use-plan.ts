@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { startTransition, useEffect, useState } from 'react';
 
 import { useApp } from '@/context/app';
 import { translate, useLocale } from '@/context/language';
@@ -53,8 +53,11 @@ export function usePlan(input: IncomingFile | string | null, choices: Choices): 
     const settle = (outcome: () => Result): void => {
       if (!wanted) return;
       const next = { failure: undefined, ...outcome(), madeFor: { choices, catalog, busy } };
-      setResult((last) => ({ ...last, ...next }));
-      setShare(0);
+      // The preview takes several frames to draw.
+      startTransition(() => {
+        setResult((last) => ({ ...last, ...next }));
+        setShare(0);
+      });
     };
     const makePlan = async (): Promise<Plan> => {
       // Finish rolling back any failed import first, so that its rows don't count as duplicates.

@@ -24,7 +24,7 @@ export const backgroundPacer = (): Pace => pacer(SHORTEST_SLICE_MS);
 
 const ITEMS_A_STEP = 50;
 /** Loops share a slice, or many short ones in a row would never pause. */
-const loopPace = pacer();
+export const loopPace = pacer();
 
 /** `forEach` that lets presses through. */
 export async function eachPaced<Item>(

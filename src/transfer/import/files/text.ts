@@ -1,6 +1,6 @@
 import { getBOMEncoding, TextDecoder } from '@exodus/bytes/encoding-lite.js';
 
-import { pacer } from '@/lib/async/pacer';
+import { loopPace } from '@/lib/async/pacer';
 
 import { MEGABYTE } from '../limits';
 
@@ -17,8 +17,8 @@ async function inWholeLines(
   lineEnd: (from: number) => number,
   visit: (start: number, end: number) => void,
 ): Promise<void> {
-  const pace = pacer();
-  for (let start = 0; start < length; await pace()) visit(start, (start = lineEnd(start + PIECE_BYTES) + 1 || length));
+  for (let start = 0; start < length; await loopPace())
+    visit(start, (start = lineEnd(start + PIECE_BYTES) + 1 || length));
 }
 
 async function encodingOf(bytes: Uint8Array): Promise<string> {
@@ -35,11 +35,10 @@ async function encodingOf(bytes: Uint8Array): Promise<string> {
 /** Phones decode in JavaScript, so a large file would freeze the screen if any step took it whole. */
 export async function decodeText(bytes: Uint8Array): Promise<string> {
   const decoder = new TextDecoder(getBOMEncoding(bytes) ?? (await encodingOf(bytes)));
-  const pace = pacer();
   let text = '';
   for (let start = 0; start < bytes.length; start += PIECE_BYTES) {
     text += decoder.decode(bytes.subarray(start, start + PIECE_BYTES), { stream: start + PIECE_BYTES < bytes.length });
-    await pace();
+    await loopPace();
   }
   const pieces: string[] = [];
   await inWholeLines(

@@ -1,7 +1,7 @@
 import { max, sum } from 'd3-array';
 import readWorkbook from 'read-excel-file/universal';
 
-import { pacer } from '@/lib/async/pacer';
+import { loopPace } from '@/lib/async/pacer';
 import { inBatches } from '@/lib/collections';
 import { Problem } from '@/lib/text/problem';
 import { DAY, HOUR } from '@/lib/time/days';
@@ -53,7 +53,7 @@ function widened({ width, height }: Span, rows: string): Span {
 /** The rows that aren't blank, by the name of their sheet. A sheet that is one chart has none. */
 async function readSheets(parts: ZipParts): Promise<Map<string, Row[]>> {
   const [sheets, spans] = [new Map<string, Row[]>(), new Map<string, Span>()];
-  await visitPieces(parts, pacer(), async ({ part, rows, rowsBefore, workbook }) => {
+  await visitPieces(parts, loopPace, async ({ part, rows, rowsBefore, workbook }) => {
     spans.set(part, widened(spans.get(part) ?? { width: 0, height: 0 }, rows));
     if (sum(spans.values(), ({ width, height }) => width * height) > MAX_WORKBOOK_CELLS)
       throw new Problem('importing.problem.tooManyCells', { max: MAX_WORKBOOK_CELLS });

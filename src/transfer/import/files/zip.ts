@@ -1,4 +1,4 @@
-import { pacer } from '@/lib/async/pacer';
+import { loopPace } from '@/lib/async/pacer';
 import { Problem } from '@/lib/text/problem';
 import { listMembers, readMember, type ZipFile } from '@/transfer/backup/zip-reader';
 
@@ -20,10 +20,10 @@ export async function unpack(bytes: Uint8Array, isWanted: (name: string) => bool
   if (wanted.reduce((total, { size, packedSize }) => total + Math.max(size, packedSize), 0) > MAX_UNPACKED_BYTES)
     throw new Problem('importing.problem.unpacksTooLarge', { max: MAX_UNPACKED_MEGABYTES });
 
-  const [parts, pace] = [{} as ZipParts, pacer()];
+  const parts: ZipParts = {};
   for (const member of wanted) {
-    parts[member.name] = await readMember(file, member, pace, MAX_UNPACKED_BYTES).catch(damaged);
-    await pace();
+    parts[member.name] = await readMember(file, member, loopPace, MAX_UNPACKED_BYTES).catch(damaged);
+    await loopPace();
   }
   return parts;
 }

@@ -1,4 +1,4 @@
-import { pacer } from '@/lib/async/pacer';
+import { loopPace } from '@/lib/async/pacer';
 
 import { isDate, isMonth, isSpeltDate, isWholeMonth } from '../cells/dates';
 import { filledIn, type Row, type Sheet } from '../files/sheet';
@@ -49,7 +49,6 @@ function startsAnother(row: Row, { head, rows, hasRowOfDates }: Block, isApart: 
 
 /** Goes through all of a sheet, and starts a block wherever words follow data. */
 export async function blocksOf(sheet: Sheet): Promise<Block[]> {
-  const pace = pacer();
   const blocks: Block[] = [];
   for (const rows of sheet.rows()) {
     for (const row of rows) {
@@ -61,7 +60,7 @@ export async function blocksOf(sheet: Sheet): Promise<Block[]> {
       addSample(isData || block.rows.length > 0 ? block.rows : block.head, row);
       block.to = row.line;
     }
-    await pace();
+    await loopPace();
   }
   return blocks;
 }

@@ -1,6 +1,6 @@
 import { greatest } from 'd3-array';
 
-import { pacer } from '@/lib/async/pacer';
+import { loopPace } from '@/lib/async/pacer';
 import { groupBy } from '@/lib/collections';
 
 import { isBlank } from '../cells/cells';
@@ -71,14 +71,13 @@ const hasDateHeader = ({ header, isAcross }: Table): boolean =>
 
 /** Finds the tables that have dates. `strays` are the other sections that hold data. */
 export async function findTables(sheets: readonly Sheet[]): Promise<{ tables: Table[]; strays: Section[] }> {
-  const pace = pacer();
   const sections: Section[] = [];
   for (const sheet of sheets) for (const section of await sectionsOf(sheet)) sections.push(section);
   const all: Table[] = [];
   const headOf = (one: Section): string => [one.isAcross, ...headersOf(one), ...(one.units?.cells ?? [])].join('\n');
   for (const [head, alike] of groupBy(sections, (one) => headOf(one).toLowerCase())) {
+    await loopPace();
     for (const table of tablesOf(alike, digest(head))) all.push(table);
-    await pace();
   }
   all.sort((a, b) => sheets.indexOf(a.sheet) - sheets.indexOf(b.sheet) || a.from - b.from);
 
