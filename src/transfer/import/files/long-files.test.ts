@@ -35,9 +35,12 @@ const edited = (change, name = SHEET) => ({ ...PARTS, [name]: strToU8(change(str
 const rowsIn = async (parts) =>
   (await workbookSheets(parts, '')).map((sheet) => [sheet.name, [...sheet.rows()].flat()]);
 
+/** Loops share one slice, so time must not go back between tests. */
+let time = 0;
+
 /** How often presses get through during some work, on a device where every step fills a slice. */
 async function turnsDuring(work) {
-  let time = performance.now();
+  time = Math.max(time, performance.now());
   const spies = [vi.spyOn(turns, 'nextTurn'), vi.spyOn(performance, 'now').mockImplementation(() => (time += 20))];
   onTestFinished(() => spies.forEach((spy) => spy.mockRestore()));
   await work();
