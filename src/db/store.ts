@@ -66,7 +66,7 @@ export type Batch = (tx: Transaction) => Promise<'unfinished' | void>;
 const DEVICE_ID_LENGTH = 10;
 const RUN_ID_LENGTH = 6;
 /** A save has to wait for the commit, which grows with the work. But each one also rewrites pages of every tracker. */
-const WORK_PER_COMMIT_MS = 500;
+const WORK_PER_COMMIT_MS = 1000;
 /** A job that writes fewer records would not repay a change of the journal's mode. */
 const BULK_RECORDS = 5000;
 
