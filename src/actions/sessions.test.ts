@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 
-import { loadLastSessions, loadSessionPage, loadPastCheckin, searchSessions } from '@/db/repos/sessions';
+import { loadLastSessions } from '@/db/repos/last-sessions';
+import { loadPastCheckin, loadSessionPage, searchSessions } from '@/db/repos/sessions';
 import { readRecords } from '@/db/repos/versions';
 import { checkinsOf, trackersOf } from '@/lib/checkins/checkins';
 import { DAY } from '@/lib/time/days';

@@ -1,19 +1,10 @@
 import { loadSessionResults } from '@/db/repos/session-results';
-import {
-  loadLastSessions,
-  loadLastCheckin,
-  loadSessionPage,
-  loadPastCheckin,
-  searchSessions,
-} from '@/db/repos/sessions';
+import { loadLastCheckin, loadPastCheckin, loadSessionPage, searchSessions } from '@/db/repos/sessions';
 import { loadSplit } from '@/db/repos/splits';
 
 import { defineQuery } from './define';
 
 export const pastCheckinQuery = defineQuery('past check-in', loadPastCheckin, { types: ['session', 'entry'] });
-export const lastSessionsQuery = defineQuery('last sessions', loadLastSessions, {
-  types: ['session', 'checkin', 'entry'],
-});
 export const lastCheckinQuery = defineQuery('last check-in', loadLastCheckin, {
   types: ['session', 'checkin', 'entry'],
 });

@@ -1,6 +1,7 @@
 import { use, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { deferred } from '@/components/startup/deferred';
 import { Column, Figure, Row, Text } from '@/components/ui';
 import { Box } from '@/components/ui/primitives';
 import { SPACE } from '@/constants/tokens';
@@ -13,11 +14,12 @@ import { openDay } from '@/operations/open-day';
 import { openTracker, openTrackerOn } from '@/operations/open-tracker';
 
 import { ChartFooter, type TableSwitch } from './chart-footer';
-import { ChartTable } from './chart-table';
 import { Cursor } from './cursor';
 import { FiguresAbove } from './figures-above';
 import { Plot } from './plot';
 import { useGrowth } from './use-growth';
+
+const ChartTable = deferred('ChartTable');
 
 interface ChartBodyProps extends Size, TableSwitch {
   context: ChartContext;

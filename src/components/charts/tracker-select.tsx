@@ -8,7 +8,7 @@ import { RADIUS, SPACE, TOUCH_TARGET } from '@/constants/tokens';
 import { useLayout } from '@/context/layout';
 import { useT } from '@/hooks';
 import type { Tracker } from '@/lib/catalog';
-import { ALL_TRACKERS } from '@/lib/charts/choice';
+import { ALL_TRACKERS } from '@/lib/charts/types';
 
 interface TrackerSelectProps {
   label: string;

@@ -1,6 +1,6 @@
 import { useCalendar, useFormatContext, useLiveQuery } from '@/hooks';
 import { describeLastDone, isDoneToday } from '@/lib/checkins/words';
-import { lastSessionsQuery } from '@/queries/checkins';
+import { lastSessionsQuery } from '@/queries/last-sessions';
 
 export interface LastDone {
   text: string;

@@ -9,7 +9,7 @@ import { useFormatContext, useTheme } from '@/hooks';
 import { showCard, shownCards, topicOf, type CardDraft } from '@/lib/dashboard/cards';
 import { cardName, describeVariant } from '@/lib/dashboard/words';
 
-import { PassThrough } from './bodies/pass-through';
+import { PassThrough } from './bodies/parts';
 import { CardView } from './card-view';
 import { useGrid, type Slot } from './use-grid';
 

@@ -8,7 +8,7 @@ import { PRESS_MOTION } from '@/components/ui/motion';
 import { Moving } from '@/components/ui/motion/moving';
 import { RADIUS } from '@/constants/tokens';
 import { useT } from '@/hooks';
-import { ALL_TRACKERS } from '@/lib/charts/choice';
+import { ALL_TRACKERS } from '@/lib/charts/types';
 import { periodOfCard } from '@/lib/dashboard/card-chart';
 import type { ShownCard } from '@/lib/dashboard/cards';
 import { cardName } from '@/lib/dashboard/words';

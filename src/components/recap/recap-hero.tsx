@@ -2,8 +2,7 @@ import { sum } from 'd3-array';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Pane } from '@/components/dashboard/bodies/pane';
-import { HeroGround } from '@/components/dashboard/hero-ground';
+import { dashboardPart } from '@/components/dashboard/bundle';
 import { Column, Row, Text } from '@/components/ui';
 import { RADIUS, SHADOW, SPACE } from '@/constants/tokens';
 import { useLayout } from '@/context/layout';
@@ -11,6 +10,9 @@ import { useFormatContext, useTheme } from '@/hooks';
 import { percentOf } from '@/lib/charts/words';
 import { formatNumber } from '@/lib/numbers/format';
 import type { Habit, Recap } from '@/lib/recap';
+
+const HeroGround = dashboardPart('HeroGround');
+const Pane = dashboardPart('Pane');
 
 export function RecapHero({ recap, goals, name }: { recap: Recap; goals: Habit[]; name: string }): ReactNode {
   const format = useFormatContext();

@@ -6,6 +6,7 @@ export { AutomationsScreen } from '@/components/automations/automations-screen';
 export { EditAutomation, NewAutomation } from '@/components/automations/rule-editor';
 export { EntryEditor } from '@/components/capture/entry-editor';
 export { QuickLog } from '@/components/capture/quick-log';
+export { ChartTable } from '@/components/charts/chart-table';
 export { ChartsScreen } from '@/components/charts/charts-screen';
 export { PeriodSheet } from '@/components/charts/period-sheet';
 export { CheckinDetail } from '@/components/checkins/checkin-detail';

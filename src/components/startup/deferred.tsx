@@ -1,16 +1,17 @@
 import type { ComponentType } from 'react';
 
+import { loadDashboard } from '@/components/dashboard/bundle';
 import { loadLaterStrings } from '@/context/language';
 import { notifyFailure } from '@/context/notices';
 
 import { lazyBundle } from './lazy-bundle';
 
 const { load, settled, useLoaded, part } = lazyBundle(async () => {
-  const [parts] = await Promise.all([import('./deferred-parts'), loadLaterStrings()]);
+  const [parts] = await Promise.all([import('./deferred-parts'), loadLaterStrings(), loadDashboard()]);
   return parts;
 });
 
-/** Loads the bundle that follows the first screen, with its strings. */
+/** Loads the bundle that follows the first screen, with the strings and the cards that it uses. */
 export const loadParts = load;
 
 /** Waits for a load that is under way. It doesn't start one. */

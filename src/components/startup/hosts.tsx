@@ -3,7 +3,6 @@ import { useEffect, type ReactNode } from 'react';
 import { AddressSheet } from '@/components/auto-capture/address-sheet';
 import { AutomationsHost } from '@/components/automations/automations-host';
 import { BackupHost } from '@/components/backup/backup-host';
-import { loadDashboard } from '@/components/dashboard/bundle';
 import { DesktopHost } from '@/components/desktop/desktop-host';
 import { KeyDialog } from '@/components/encryption/key-dialog';
 import { ImportHost } from '@/components/importing/import-host';
@@ -30,8 +29,6 @@ export function Hosts(): ReactNode {
   const { installation } = app.services;
   useEffect(() => {
     startRuntime(app);
-    // If this fails, opening the Dashboard tries again.
-    loadDashboard().catch(() => undefined);
     useDragging.setState({ Draggable });
   }, [app]);
   return (

@@ -9,9 +9,9 @@ import { inRange, rangeOfDays, type Day, type DayRange } from '@/lib/time/days';
 
 import { sortKey, type EntrySort } from './entries-order';
 import { entryTableOf, fromEntries, type Clause } from './entry-sql';
-import { loadNoteParts } from './exports';
 import { loadExtraKinds } from './extras';
 import { loadRises } from './meters';
+import { loadNoteParts } from './notes';
 import { VERSION_COLUMNS } from './versions';
 
 export interface EntryView {

@@ -1,24 +1,18 @@
 import { IN_LIST } from '@/db/driver';
 import type { Reader } from '@/db/reader';
 import { optionOf } from '@/lib/catalog/values';
-import {
-  checkinsOf,
-  deletedCheckins,
-  type Checkin,
-  type CheckinSession,
-  type PastCheckin,
-} from '@/lib/checkins/checkins';
+import { deletedCheckins, type Checkin, type CheckinSession, type PastCheckin } from '@/lib/checkins/checkins';
 import { UNANSWERED, type Split } from '@/lib/checkins/splits';
 import { groupBy, idsOf } from '@/lib/collections';
-import { setsOwnTime } from '@/lib/kinds';
 import type { Entry } from '@/lib/records';
 import { isUndone, toRecord, UNDONE, type Version } from '@/lib/records/version';
 import type { Found } from '@/lib/text/search';
-import type { DayRange, Moment } from '@/lib/time/days';
-import { endOfPresent } from '@/lib/time/future';
+import type { DayRange } from '@/lib/time/days';
 
 import { withinDays, type Clause } from './entry-sql';
+import { loadLastSessions } from './last-sessions';
 import { attachedWords, holdingWords } from './search';
+import { livingIds, OWN_ENTRIES, readSessions, timedSessions } from './session-sql';
 import { PICK } from './splits';
 import { VERSION_COLUMNS } from './versions';
 
@@ -31,34 +25,9 @@ export interface SessionPage {
   next: SessionCursor | null;
 }
 
-const livingIds = ({ catalog }: Reader): string => JSON.stringify(idsOf(checkinsOf(catalog)));
-
-const OWN_ENTRIES = 'FROM entries WHERE session_id = sessions.id AND entries.deleted_at IS NULL';
-
 /** Once its entries are all deleted, a session is listed only for the sake of its note or attachments. */
 const HAS_CONTENT = `(EXISTS (SELECT 1 ${OWN_ENTRIES}) OR body ->> '$.note' IS NOT NULL
   OR EXISTS (SELECT 1 FROM attachments WHERE owner_id = sessions.id AND attachments.deleted_at IS NULL))`;
-
-/** Sessions at the time of their latest entry, since entries can be moved one by one. A bedtime has a time of its own. */
-function timedSessions({ catalog }: Reader): Clause {
-  return {
-    sql: `(SELECT sessions.id, sessions.updated_at, sessions.device_id, sessions.deleted_at, sessions.erasure, sessions.body,
-        checkin_id, coalesce(latest.at, sessions.at) AS at,
-        coalesce(latest.utc_offset, sessions.body ->> '$.utcOffset') AS utc_offset
-      FROM sessions LEFT JOIN entries latest
-        ON latest.rowid = (SELECT rowid ${OWN_ENTRIES} AND tracker_id NOT ${IN_LIST} ORDER BY at DESC LIMIT 1)) sessions`,
-    params: [JSON.stringify(catalog.trackers.filter(setsOwnTime).flatMap(({ memberIds }) => memberIds))],
-  };
-}
-
-async function readSessions(reader: Reader, where: Clause): Promise<CheckinSession[]> {
-  const from = timedSessions(reader);
-  const rows = await reader.sql.all<Version & Moment>(
-    `SELECT ${VERSION_COLUMNS}, at, utc_offset AS utcOffset FROM ${from.sql} WHERE ${where.sql}`,
-    [...from.params, ...where.params],
-  );
-  return rows.map(({ at, utcOffset, ...version }) => ({ ...toRecord('session', version), at, utcOffset }));
-}
 
 async function countSessions(reader: Reader, where: Clause): Promise<number> {
   const from = timedSessions(reader);
@@ -159,22 +128,6 @@ export async function loadSessionPage(
     total,
     next: found.length > size ? [found[size - 1].at, found[size - 1].id] : null,
   };
-}
-
-/** How many of a check-in's last saved sessions are searched for the latest, to keep start-up quick. */
-const LAST_SAVED = 20;
-
-/** Each check-in's latest session that has an entry and is not in the future, by check-in id. */
-export async function loadLastSessions(reader: Reader): Promise<Map<string, CheckinSession>> {
-  const now = endOfPresent(reader.clock);
-  const oldestFirst = await readSessions(reader, {
-    sql: `id IN (SELECT recent.id FROM json_each(?) checkin CROSS JOIN sessions recent WHERE recent.rowid IN (
-        SELECT rowid FROM sessions WHERE checkin_id = checkin.value AND deleted_at IS NULL
-          AND EXISTS (SELECT 1 ${OWN_ENTRIES} AND at <= ?) ORDER BY at DESC LIMIT ${LAST_SAVED}
-      )) AND at <= ? ORDER BY at, id`,
-    params: [livingIds(reader), now, now],
-  });
-  return new Map(oldestFirst.map((session) => [session.checkinId, session]));
 }
 
 export async function loadLastCheckin(reader: Reader, checkinId: string): Promise<PastCheckin | null> {

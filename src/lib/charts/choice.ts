@@ -6,7 +6,7 @@ import { datesOf, isPeriod, type Calendar, type Period } from '@/lib/time/period
 import { readShift, shiftTo } from '@/lib/time/shift';
 import { trackersOnShow } from '@/lib/trackers/groups';
 
-import { CHART_TYPES, chartTypesFor, viewsFor, type ChartType, type ChartView } from './types';
+import { ALL_TRACKERS, CHART_TYPES, chartTypesFor, viewsFor, type ChartType, type ChartView } from './types';
 
 /** A choice as an address holds it. Any part may be missing, stale or mistyped. */
 export type ChartParams = Partial<Record<'type' | 'view' | 'tracker' | 'versus' | 'period' | 'shift', string>>;
@@ -23,8 +23,6 @@ export interface ChartChoice {
   period: Period;
   shift: number;
 }
-
-export const ALL_TRACKERS = 'all';
 
 export const suitsAllTrackers = (type: ChartType): boolean => type === 'streak' || type === 'map';
 

@@ -41,3 +41,5 @@ export function viewsFor(catalog: Catalog, type: ChartType, tracker: Tracker | u
   if (moneySplitBy(catalog, tracker)) return ['split', ...views];
   return splitsOf(catalog, tracker).length > 0 ? [...views, 'split'] : views;
 }
+
+export const ALL_TRACKERS = 'all';

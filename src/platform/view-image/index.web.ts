@@ -1,48 +1,7 @@
-import { printer } from '@/platform/printer';
-
-import { pageStyles } from './page-styles';
-import { prepareRightToLeft } from './right-to-left';
 import type { ViewImage } from './types';
 
-const PIXELS_A_POINT = 2;
-
-/** html2canvas lays the page out again in a frame and draws each SVG as a lone image. Neither sees the page's fonts. */
-async function fontStyle(): Promise<HTMLStyleElement> {
-  const style = document.createElement('style');
-  style.textContent = `@font-face{font-family:Inter;font-weight:100 900;src:url(${await printer.font()})}`;
-  return style;
-}
-
-/** A copy of the view outside the window, enlarged so that the image is sharp whatever the screen. */
-function stageCopy(view: HTMLElement, font: HTMLStyleElement): HTMLElement {
-  const scale = Math.max(1, PIXELS_A_POINT / window.devicePixelRatio);
-  const copy = view.cloneNode(true) as HTMLElement;
-  Object.assign(copy.style, { transform: `scale(${scale})`, transformOrigin: '0 0' });
-  for (const drawing of copy.querySelectorAll('svg:has(text)')) drawing.append(font.cloneNode(true));
-
-  const stage = document.createElement('div');
-  stage.inert = true;
-  Object.assign(stage.style, {
-    position: 'fixed',
-    top: '0',
-    right: '100%',
-    width: `${view.offsetWidth * scale}px`,
-    height: `${view.offsetHeight * scale}px`,
-  });
-  stage.append(font, copy);
-  document.body.append(stage);
-  prepareRightToLeft(copy);
-  return stage;
-}
-
 export const viewImage: ViewImage = {
-  async capture(view) {
-    const [{ captureRef }, font, styles] = await Promise.all([import('./view-shot'), fontStyle(), pageStyles()]);
-    const stage = stageCopy(view as HTMLElement, font);
-    stage.append(styles);
-    const uri = await captureRef({ current: stage }, { result: 'data-uri' }).finally(() => stage.remove());
-    return { uri, bytes: Uint8Array.from(atob(uri.slice(uri.indexOf(',') + 1)), (letter) => letter.charCodeAt(0)) };
-  },
+  capture: async (view) => (await import('./capture-element')).captureElement(view as HTMLElement),
   copy: ({ bytes }) =>
     navigator.clipboard.write([
       new ClipboardItem({ 'image/png': new Blob([bytes as Uint8Array<ArrayBuffer>], { type: 'image/png' }) }),

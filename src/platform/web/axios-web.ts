@@ -1,3 +1,5 @@
+import axios, { isAxiosError } from 'axios';
+
 import { addressProblem } from '@/lib/sources/address';
 import { readDocument } from '@/lib/sources/document';
 import { Problem, refuse } from '@/lib/text/problem';
@@ -27,7 +29,6 @@ async function download(
   address: string,
   { adapter, seconds = 10, decode, isBlockedByCors }: Transport,
 ): Promise<string> {
-  const { default: axios } = await import('axios');
   const request = new AbortController();
   const tooLarge = new Problem('sources.problem.tooLarge', { megabytes: MOST_MEGABYTES });
   let stoppedFor: Problem | undefined;
@@ -54,7 +55,7 @@ async function download(
     if (data.length <= MOST_BYTES) return data;
   } catch (error) {
     if (stoppedFor) throw stoppedFor;
-    if (!axios.isAxiosError(error)) throw error;
+    if (!isAxiosError(error)) throw error;
     if (error.message.includes('maxContentLength')) throw tooLarge;
     if (error.response) throw new Problem('sources.problem.status', { status: error.response.status });
     const refused = await isBlockedByCors?.(address, request.signal);

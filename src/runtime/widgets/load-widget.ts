@@ -1,8 +1,8 @@
 import type { Reader } from '@/db/reader';
 import { loadAgendas } from '@/db/repos/agenda';
+import { loadLastSessions } from '@/db/repos/last-sessions';
 import { loadLatest } from '@/db/repos/latest';
 import { loadOverviews } from '@/db/repos/overview';
-import { loadLastSessions } from '@/db/repos/sessions';
 import { loadSpots } from '@/db/repos/spots';
 import { loadStreak } from '@/db/repos/streaks';
 import { findCheckin } from '@/lib/checkins/checkins';

@@ -1,6 +1,6 @@
 import { strToU8 } from 'fflate';
 
-import { loadSessionsOf, notesOf } from '@/db/repos/exports';
+import { loadSessionsOf, notesOf } from '@/db/repos/notes';
 import type { Tracker } from '@/lib/catalog';
 import { amountIn, asMeant, offeredOptions } from '@/lib/catalog/values';
 import { findCheckin } from '@/lib/checkins/checkins';

@@ -18,8 +18,7 @@ import { spanning, type DayRange } from '@/lib/time/days';
 import { chartQuery, seriesQuery } from '@/queries/charts';
 import type { Query } from '@/queries/define';
 
-import { CardHeader } from './parts';
-import { PassThrough } from './pass-through';
+import { CardHeader, PassThrough } from './parts';
 import type { CardBodyProps, CardPage } from './types';
 
 const PLOT_HEIGHTS = { narrow: 150, wide: 184 };

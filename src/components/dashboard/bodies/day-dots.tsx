@@ -12,7 +12,7 @@ import { isoDate, type Day } from '@/lib/time/days';
 import { formatDay } from '@/lib/time/format';
 import { rangeOf } from '@/lib/time/periods';
 
-import { PassThrough } from './pass-through';
+import { PassThrough } from './parts';
 
 const IN_A_ROW = 7;
 const MOST_ROWS = 4;

@@ -6,7 +6,7 @@ import { SPACE } from '@/constants/tokens';
 import { useLayout } from '@/context/layout';
 import type { ValueParts } from '@/lib/units/format';
 
-import { PassThrough } from './pass-through';
+import { PassThrough } from './parts';
 
 const LETTER_WIDTHS = [
   { variant: 'figure', width: 20 },

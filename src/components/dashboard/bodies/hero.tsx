@@ -1,25 +1,50 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Loaded, Text } from '@/components/ui';
+import { Loaded, Text, Touchable } from '@/components/ui';
 import { Box } from '@/components/ui/primitives';
-import { ON_FILL, SPACE } from '@/constants/tokens';
+import { ON_FILL, RADIUS, SPACE } from '@/constants/tokens';
 import { useLayout } from '@/context/layout';
 import { useCalendar, useFormatContext, useLiveQuery, useOverviews, useTheme } from '@/hooks';
 import { tallyToday } from '@/lib/dashboard/today';
 import { capitalised } from '@/lib/text/letters';
 import { formatDay } from '@/lib/time/format';
+import { openDay } from '@/operations/open-day';
 
 import { DayDots } from './day-dots';
-import { Pane, SHADE } from './pane';
-import { CardColumn } from './parts';
-import { PassThrough } from './pass-through';
+import { CardColumn, PassThrough } from './parts';
 import { streakCardQuery } from './streak';
 import type { CardBodyProps } from './types';
 
+const SHADE = 'rgba(8, 15, 40, 0.24)';
 const WIDTH_FOR_THREE_PANES = 420;
 const WIDTH_FOR_LARGE_TYPE = 300;
+const LEAST_PANE_WIDTH = 104;
 const HEIGHT_FOR_DOTS = 200;
+
+export function Pane({ label, value, opensToday }: { label: string; value: string; opensToday?: boolean }): ReactNode {
+  const { textScale } = useLayout();
+  const style = [styles.pane, { flexBasis: LEAST_PANE_WIDTH * textScale }];
+  const words = (
+    <>
+      <Text variant="fine" tone="onFill">
+        {label}
+      </Text>
+      <Text variant="subheading" tone="onFill">
+        {value}
+      </Text>
+    </>
+  );
+  return opensToday ? (
+    <Touchable role="link" label={`${label} ${value}`} pressedScale={0.97} onPress={() => openDay()} style={style}>
+      {words}
+    </Touchable>
+  ) : (
+    <PassThrough accessible style={style}>
+      {words}
+    </PassThrough>
+  );
+}
 
 export function HeroCardBody({ card, width, height, still }: CardBodyProps): ReactNode {
   const theme = useTheme();
@@ -76,4 +101,13 @@ export function HeroCardBody({ card, width, height, still }: CardBodyProps): Rea
 const styles = StyleSheet.create({
   words: { gap: SPACE.xs, marginBottom: SPACE.xs },
   panes: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm, pointerEvents: 'box-none' },
+  pane: {
+    flexGrow: 1,
+    flexShrink: 1,
+    justifyContent: 'space-between',
+    paddingVertical: SPACE.sm + 1,
+    paddingHorizontal: SPACE.md,
+    borderRadius: RADIUS.control,
+    backgroundColor: SHADE,
+  },
 });

@@ -1,8 +1,8 @@
 import type { ComponentType } from 'react';
 
 import type { CardVariant, ShownCard } from '@/lib/dashboard/cards';
-import { lastSessionsQuery } from '@/queries/checkins';
 import type { Query } from '@/queries/define';
+import { lastSessionsQuery } from '@/queries/last-sessions';
 
 import { ChartCardBody, chartCardQueries } from './chart';
 import { CheckinCardBody } from './checkin';

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type ViewProps } from 'react-native';
 
 import { StaleBadge } from '@/components/sources/stale-badge';
 import { Column, IconTile, Name, Row, Text } from '@/components/ui';
@@ -11,11 +11,14 @@ import type { ShownCard } from '@/lib/dashboard/cards';
 import { cardTitle } from '@/lib/dashboard/words';
 import { hasSource } from '@/lib/kinds';
 
-import { PassThrough } from './pass-through';
-
 /** Spreads the parts of a card's body over its height. Presses between them reach the card. */
 export function CardColumn({ height, children }: { height: number; children: ReactNode }): ReactNode {
   return <Box style={[styles.column, { minHeight: height }]}>{children}</Box>;
+}
+
+/** A part of a card's body that lets presses through to the card. */
+export function PassThrough({ style, ...props }: ViewProps): ReactNode {
+  return <Box {...props} style={[styles.passive, style]} />;
 }
 
 /** Sits directly below the header, so that the figures of neighboring cards line up. */

@@ -23,8 +23,7 @@ import { joinParts } from '@/lib/units/format';
 import { summaryQuery } from '@/queries/charts';
 
 import { Headline } from './headline';
-import { CardColumn, CardHeader, UnderHeader } from './parts';
-import { PassThrough } from './pass-through';
+import { CardColumn, CardHeader, PassThrough, UnderHeader } from './parts';
 import type { CardBodyProps, CardPage } from './types';
 
 const WIDTH_FOR_BUTTON_IN_HEADER = 190;

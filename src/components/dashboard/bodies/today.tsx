@@ -17,8 +17,7 @@ import { formatDay } from '@/lib/time/format';
 import { describeLastTime } from '@/lib/trackers/overview';
 import { joinParts } from '@/lib/units/format';
 
-import { CardHeader } from './parts';
-import { PassThrough } from './pass-through';
+import { CardHeader, PassThrough } from './parts';
 import type { CardBodyProps } from './types';
 
 const ROWS = { medium: 3, large: 6 };

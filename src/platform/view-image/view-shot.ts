@@ -1,2 +1,0 @@
-// This is a separate bundle because it pulls in html2canvas in the browser.
-export { captureRef } from 'react-native-view-shot';
