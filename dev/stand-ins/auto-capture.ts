@@ -1,4 +1,6 @@
 import type { Services } from '@/platform/types';
+import type { WeatherProvider } from '@/platform/weather/types';
+import { weatherOf } from '@/runtime/auto-capture';
 import { deviceServices } from '@/runtime/device-services';
 
 import { fakeWeather } from '../../test/fakes/weather';
@@ -10,9 +12,10 @@ const locationBehaviour = behaviourSwitch('Location', ['answer', 'refuse', 'no s
 const calendarBehaviour = behaviourSwitch('Calendar capture', ['no stand-in', 'answer', 'refuse']);
 
 /** An address that was set in Settings is always read for real. */
-function weather(): Services['weather'] {
+function weather(): WeatherProvider {
   const chosen = weatherBehaviour();
-  if (chosen === 'no stand-in' || deviceServices.weather.needs() !== 'address') return deviceServices.weather;
+  const real = weatherOf(deviceServices);
+  if (chosen === 'no stand-in' || real.needs() !== 'address') return real;
   return fakeWeather(() => (navigator.onLine === false ? 'refuse' : chosen), { timeout: 10_000 });
 }
 

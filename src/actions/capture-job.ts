@@ -16,10 +16,11 @@ import { Locked } from '@/lib/purchases';
 import type { NewFields } from '@/lib/records';
 import type { Position } from '@/platform/location/types';
 import type { Services } from '@/platform/types';
+import type { WeatherProvider } from '@/platform/weather/types';
 
 import { claimPaidExtra } from './extras';
 
-export type CaptureServices = Pick<Services, 'location' | 'weather' | 'calendar'>;
+export type CaptureServices = Pick<Services, 'location' | 'calendar'> & { weather: WeatherProvider };
 
 const MOST_EVENTS = 10;
 

@@ -61,6 +61,7 @@ export interface Services {
   timerNotices: TimerNotices | null;
   viewImage: ViewImage;
   voice: Voice;
-  weather: WeatherProvider;
+  /** With none, the weather is read from the address that the user gave. */
+  weather: WeatherProvider | null;
   web: Web;
 }

@@ -2,16 +2,22 @@ import { CaptureQueue } from '@/actions/capture-queue';
 import { perApp } from '@/context/app';
 import { useAutoCapture } from '@/context/auto-capture';
 import { asProblem } from '@/context/notices';
-import { watchPreference, WEATHER_CONFIG } from '@/context/preferences';
+import { readPreference, watchPreference, WEATHER_CONFIG } from '@/context/preferences';
 import type { Readiness } from '@/lib/auto-capture/obstacles';
 import type { Services } from '@/platform/types';
+import { weatherFromAddress } from '@/platform/weather/from-address';
+import type { WeatherProvider } from '@/platform/weather/types';
+
+export const weatherOf = ({ weather, web }: Services): WeatherProvider =>
+  weather ?? weatherFromAddress(web, () => readPreference(WEATHER_CONFIG));
 
 /** Asks the system again, since permissions change outside the app. */
-export async function checkReadiness({ location, calendar, weather }: Services): Promise<Readiness> {
+export async function checkReadiness(services: Services): Promise<Readiness> {
+  const { location, calendar } = services;
   const readiness = {
     location: await location.permission.status(),
     calendar: (await calendar.permission?.status()) ?? null,
-    weatherNeeds: weather.needs(),
+    weatherNeeds: weatherOf(services).needs(),
   };
   useAutoCapture.setState({ readiness });
   return readiness;
@@ -19,7 +25,8 @@ export async function checkReadiness({ location, calendar, weather }: Services):
 
 /** Starts capturing, which then runs for as long as the app does. It needs no screen. */
 export const startCapture = perApp(({ store, services }): CaptureQueue => {
-  const queue = new CaptureQueue(store, services, {
+  const senses = { ...services, weather: weatherOf(services) };
+  const queue = new CaptureQueue(store, senses, {
     onWaiting(waiting) {
       useAutoCapture.setState({ waiting });
       checkReadiness(services).catch(asProblem);

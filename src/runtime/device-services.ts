@@ -1,4 +1,3 @@
-import { readPreference, WEATHER_CONFIG } from '@/context/preferences';
 import { appIcon } from '@/platform/app-icon';
 import { billing } from '@/platform/billing';
 import { calendar } from '@/platform/calendar';
@@ -29,7 +28,6 @@ import { timerNotices } from '@/platform/timer-notices';
 import type { Services } from '@/platform/types';
 import { viewImage } from '@/platform/view-image';
 import { voice } from '@/platform/voice';
-import { weatherFromAddress } from '@/platform/weather/from-address';
 import { web } from '@/platform/web';
 
 export const deviceServices: Services = {
@@ -62,6 +60,6 @@ export const deviceServices: Services = {
   timerNotices,
   viewImage,
   voice,
-  weather: weatherFromAddress(web, () => readPreference(WEATHER_CONFIG)),
+  weather: null,
   web,
 };

@@ -1,9 +1,8 @@
-import { bytesToHex } from '@noble/hashes/utils.js';
-
 import type { App } from '@/context/app';
 import { setLanguage, useLocale } from '@/context/language';
 import { keepPreferencesIn, LANGUAGE, readPreference } from '@/context/preferences';
 import { Store, type WritePath } from '@/db/store';
+import { toHex } from '@/lib/text/hex';
 import type { Services } from '@/platform/types';
 
 let loadingWords: Promise<void> | undefined;
@@ -18,7 +17,7 @@ async function openStore(
   { database, clock, crypto }: Services,
   loadWritePath: () => Promise<WritePath>,
 ): Promise<Store> {
-  const randomHex = (length: number): string => bytesToHex(crypto.randomBytes(length / 2));
+  const randomHex = (length: number): string => toHex(crypto.randomBytes(length / 2));
   return Store.open(await database.open(), { clock, randomHex, locale: useLocale.getState }, loadWritePath);
 }
 

@@ -1,3 +1,4 @@
+import { isUntranslated, wordsOnShow } from '../../scripts/screenshots/strings';
 import { openWithSampleData } from './support/dev-panel';
 import { button, dialog, expect, expectAccessible, goToSection, heading, test } from './support/test';
 
@@ -73,6 +74,28 @@ test('Trackers and a history show before the rest of the app has loaded @desktop
   await page.reload();
   await expect(page.getByRole('slider', { name: /^Trend of Water/ })).toBeVisible();
   await expect(page.getByRole('grid', { name: 'Water entries' }).getByRole('gridcell').first()).toBeVisible();
+});
+
+test('the Dashboard shows before the rest of the app has loaded, with all its words', async ({ page }) => {
+  await openWithSampleData(page, '/');
+  await page.route(/deferred-parts|later-/, () => undefined);
+  await page.reload();
+  await expect(page.getByRole('main')).toContainText('day streak');
+  await expect(page.getByRole('slider').first()).toBeVisible();
+  expect((await page.evaluate(wordsOnShow)).filter(isUntranslated)).toEqual([]);
+});
+
+test('a tap that logs waits for the rest of the app', async ({ page }) => {
+  await openWithSampleData(page, '/trackers');
+  let release;
+  const held = new Promise((resolve) => (release = resolve));
+  await page.route(/deferred-parts/, (route) => held.then(() => route.continue()));
+  await page.reload();
+  await button(page, /^Log 1 cup to Water/)
+    .first()
+    .click();
+  release();
+  await expect(page.getByText(/^Logged 1 cup/)).toBeVisible();
 });
 
 test('screens that are rehearsed after a start never reach the page @desktop', async ({ page }) => {

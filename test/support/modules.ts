@@ -1,19 +1,8 @@
-import { existsSync, readdirSync, readFileSync } from 'node:fs';
+import { existsSync, readFileSync } from 'node:fs';
 import { posix } from 'node:path';
 import ts from 'typescript';
 
 const ENDINGS = ['', '/index'].flatMap((file) => ['.web.tsx', '.web.ts', '.tsx', '.ts'].map((type) => file + type));
-
-const ROUTES = readdirSync('src/app', { recursive: true, encoding: 'utf8' })
-  .filter((file) => file.endsWith('.tsx'))
-  .map((file) => `src/app/${file}`);
-
-/** Where all the code begins that can draw before the second bundle has loaded. */
-export const FIRST_SCREENS = [
-  'src/components/startup/root.tsx',
-  'src/components/dashboard/dashboard-parts.ts',
-  ...ROUTES,
-];
 
 function resolve(from: string, specifier: string): string | undefined {
   const path = specifier.startsWith('.')

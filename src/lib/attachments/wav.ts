@@ -1,5 +1,3 @@
-import { utf8ToBytes } from '@noble/hashes/utils.js';
-
 import { clamp } from '@/lib/numbers/clamp';
 
 const HEADER_SIZE = 44;
@@ -11,9 +9,10 @@ const CHANNELS = 1;
 export function encodeWav(samples: Float32Array, sampleRate: number): Uint8Array {
   const bytes = new Uint8Array(HEADER_SIZE + samples.length * SAMPLE_SIZE);
   const view = new DataView(bytes.buffer);
-  bytes.set(utf8ToBytes('RIFF'), 0);
+  const text = new TextEncoder();
+  bytes.set(text.encode('RIFF'), 0);
   view.setUint32(4, bytes.length - 8, true);
-  bytes.set(utf8ToBytes('WAVEfmt '), 8);
+  bytes.set(text.encode('WAVEfmt '), 8);
   view.setUint32(16, 16, true);
   view.setUint16(20, PCM, true);
   view.setUint16(22, CHANNELS, true);
@@ -21,7 +20,7 @@ export function encodeWav(samples: Float32Array, sampleRate: number): Uint8Array
   view.setUint32(28, sampleRate * SAMPLE_SIZE, true);
   view.setUint16(32, SAMPLE_SIZE, true);
   view.setUint16(34, SAMPLE_SIZE * 8, true);
-  bytes.set(utf8ToBytes('data'), 36);
+  bytes.set(text.encode('data'), 36);
   view.setUint32(40, bytes.length - HEADER_SIZE, true);
   samples.forEach((sample, index) =>
     view.setInt16(HEADER_SIZE + index * SAMPLE_SIZE, Math.round(clamp(sample, -1, 1) * 0x7fff), true),

@@ -1,4 +1,3 @@
-import { bytesToHex } from '@noble/hashes/utils.js';
 import {
   aesDecryptAsync,
   aesEncryptAsync,
@@ -8,6 +7,8 @@ import {
   digest,
   getRandomValues,
 } from 'expo-crypto';
+
+import { toHex } from '@/lib/text/hex';
 
 import { MESSAGE_OVERHEAD, type Cipher, type Crypto } from './types';
 
@@ -30,6 +31,6 @@ async function cipher(keyBytes: Uint8Array): Promise<Cipher> {
 export const crypto: Crypto = {
   randomBytes: (count) => getRandomValues(new Uint8Array(count)),
   sha256: async (bytes) =>
-    bytesToHex(new Uint8Array(await digest(CryptoDigestAlgorithm.SHA256, bytes as Uint8Array<ArrayBuffer>))),
+    toHex(new Uint8Array(await digest(CryptoDigestAlgorithm.SHA256, bytes as Uint8Array<ArrayBuffer>))),
   cipher,
 };

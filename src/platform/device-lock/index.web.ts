@@ -1,5 +1,4 @@
-import { bytesToHex, hexToBytes } from '@noble/hashes/utils.js';
-
+import { fromHex, toHex } from '@/lib/text/hex';
 import { ignoreRefusal } from '@/platform/browser-errors';
 
 import type { DeviceLock } from './types';
@@ -29,13 +28,13 @@ export const deviceLock: DeviceLock = {
       authenticatorSelection: { authenticatorAttachment: 'platform', userVerification: 'required' },
     };
     const made = await navigator.credentials.create({ publicKey }).catch(ignoreRefusal);
-    return made && bytesToHex(new Uint8Array((made as PublicKeyCredential).rawId));
+    return made && toHex(new Uint8Array((made as PublicKeyCredential).rawId));
   },
 
   async verify(_prompt, credential) {
     const publicKey: PublicKeyCredentialRequestOptions = {
       challenge: randomBytes(),
-      allowCredentials: [{ type: 'public-key', id: new Uint8Array(hexToBytes(credential)), transports: ['internal'] }],
+      allowCredentials: [{ type: 'public-key', id: fromHex(credential), transports: ['internal'] }],
       userVerification: 'required',
     };
     const answer = await navigator.credentials.get({ publicKey }).catch(ignoreRefusal);
