@@ -51,13 +51,14 @@ export { TodayScreen } from '@/components/today/today-screen';
 export { DeletedScreen } from '@/components/trackers/deleted-screen';
 export { GroupSheet } from '@/components/trackers/group-sheet';
 export { MergeSheet } from '@/components/trackers/merge-sheet';
+export { TrackerGone } from '@/components/trackers/tracker-gone';
 export { EditUnit, NewUnit } from '@/components/units/unit-editor';
 export { WeekScreen } from '@/components/week/week-screen';
 export { arrangeTrackersOperation } from '@/operations/arrange-trackers';
 export { moveCardOperation } from '@/operations/cards';
 export { logInOneTap } from '@/operations/one-tap';
 export { perform } from '@/operations/perform';
-export { hideTrackerOperation, restoreTrackerOperation } from '@/operations/trackers';
+export { hideTrackerOperation } from '@/operations/trackers';
 export { writePathOf } from '@/runtime/open-app';
 
 export { Hosts } from './hosts';

@@ -21,11 +21,11 @@ import { describeLastTime } from '@/lib/trackers/overview';
 
 import { DetailActions, LogButton } from './detail-actions';
 import { DetailHeader } from './detail-header';
-import { TrackerGone } from './tracker-gone';
 import { trackerPicture } from './tracker-picture';
 import { useDetailPeriod } from './use-detail-period';
 
 const CheckinDetail = deferred('CheckinDetail');
+const TrackerGone = deferred('TrackerGone');
 
 export const WIDEST_PAGE = 1400;
 

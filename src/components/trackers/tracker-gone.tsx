@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 
-import { withParts } from '@/components/startup/deferred';
 import { Button, EmptyState, Screen, type ScreenProps } from '@/components/ui';
 import { useApp } from '@/context/app';
 import { useT } from '@/hooks';
 import type { Tracker } from '@/lib/catalog';
 import { goToPage } from '@/operations/navigation';
+import { perform } from '@/operations/perform';
+import { restoreTrackerOperation } from '@/operations/trackers';
 
 interface TrackerGoneProps extends Pick<ScreenProps, 'back' | 'maxWidth'> {
   tracker: Tracker | undefined;
@@ -28,7 +29,7 @@ export function TrackerGone({ tracker, back, maxWidth }: TrackerGoneProps): Reac
             kind="main"
             icon="arrow-undo"
             label={t('trackers.deleted.restore')}
-            onPress={() => withParts((parts) => parts.perform(app, parts.restoreTrackerOperation(tracker)))}
+            onPress={() => void perform(app, restoreTrackerOperation(tracker))}
           />
         )}
         {back && <Button label={t('trackers.detail.toList')} onPress={() => goToPage('/trackers')} />}

@@ -1,7 +1,6 @@
 export default {
   readAs: 'Read as {{amount}}',
   notANumber: '“{{text}}” isn’t a number.',
-  oneOrTwo: '“{{first}} {{second}}” could be one number or two. Write {{first}}{{second}}, or {{first}} × {{second}}.',
   twoReadings:
     'That’s two readings, and this tracker holds one. A tracker named Blood pressure holds both. To divide, start with =.',
   weightAndReps:

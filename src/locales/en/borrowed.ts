@@ -1,6 +1,10 @@
 // The few strings that the first screens take from features whose other strings load later.
 
 export default {
+  amounts: {
+    oneOrTwo:
+      '“{{first}} {{second}}” could be one number or two. Write {{first}}{{second}}, or {{first}} × {{second}}.',
+  },
   attachments: {
     kinds: {
       photo: 'Photo',
@@ -13,6 +17,7 @@ export default {
     },
     open: 'Open entry: {{kinds}}',
   },
+  capture: { time: 'Time', goal: { label: 'Goal' } },
   checkins: {
     start: 'Start check-in',
     startShort: 'Start',
@@ -61,5 +66,12 @@ export default {
     },
   },
   sources: { stale: 'Stale' },
+  timers: {
+    name: 'Timer',
+    stopTimer: 'Stop timer',
+    startTimer: 'Start timer',
+    stopFor: 'Stop timer for {{name}}',
+    startFor: 'Start timer for {{name}}',
+  },
   units: { sized: '{{unit}} of {{size}}', stars: 'stars' },
 };

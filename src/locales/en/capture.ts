@@ -8,7 +8,6 @@ export default {
   hourAgo: 'An hour ago',
   changeTime: 'Change the time: {{when}}',
   date: 'Date',
-  time: 'Time',
   otherZone: 'Local time where it was logged ({{zone}})',
   add: 'Add {{amount}}',
   subtract: 'Subtract {{amount}}',
@@ -27,7 +26,6 @@ export default {
   textExample: 'Write a line or two',
   noOptions: 'This tracker has no options yet.',
   goal: {
-    label: 'Goal',
     day: 'Today',
     week: 'This week',
     month: 'This month',

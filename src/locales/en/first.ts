@@ -1,6 +1,4 @@
-import amounts from './amounts';
 import borrowed from './borrowed';
-import capture from './capture';
 import charts from './charts';
 import clock from './clock';
 import common from './common';
@@ -16,15 +14,12 @@ import recap from './recap';
 import sets from './sets';
 import storage from './storage';
 import table from './table';
-import timers from './timers';
 import today from './today';
 import trackers from './trackers';
 
 /** What the shell, the Dashboard and Trackers say. A start waits for these. */
 export default {
   ...borrowed,
-  amounts,
-  capture,
   charts,
   clock,
   common,
@@ -40,7 +35,6 @@ export default {
   sets,
   storage,
   table,
-  timers,
   today,
   trackers,
 };

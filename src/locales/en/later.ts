@@ -1,7 +1,9 @@
+import amounts from './amounts';
 import attachments from './attachments';
 import autoCapture from './auto-capture';
 import automations from './automations';
 import backup from './backup';
+import capture from './capture';
 import checkins from './checkins';
 import conflicts from './conflicts';
 import editor from './editor';
@@ -19,16 +21,19 @@ import settings from './settings';
 import sources from './sources';
 import sync from './sync';
 import themes from './themes';
+import timers from './timers';
 import units from './units';
 import week from './week';
 import widgets from './widgets';
 
 /** The rest, which loads with the second bundle of screens. */
 export default {
+  amounts,
   attachments,
   autoCapture,
   automations,
   backup,
+  capture,
   checkins,
   conflicts,
   editor,
@@ -46,6 +51,7 @@ export default {
   sources,
   sync,
   themes,
+  timers,
   units,
   week,
   widgets,

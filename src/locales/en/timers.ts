@@ -1,13 +1,8 @@
 export default {
-  name: 'Timer',
   title: 'Timers',
   of: 'Timer for {{name}}',
-  startFor: 'Start timer for {{name}}',
-  stopFor: 'Stop timer for {{name}}',
   pauseFor: 'Pause timer for {{name}}',
   resumeFor: 'Resume timer for {{name}}',
-  startTimer: 'Start timer',
-  stopTimer: 'Stop timer',
   pause: 'Pause',
   resume: 'Resume',
   paused: 'paused',

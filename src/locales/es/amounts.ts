@@ -3,7 +3,6 @@ import type en from '@/locales/en/amounts';
 export default {
   readAs: 'Se lee como {{amount}}',
   notANumber: '«{{text}}» no es un número.',
-  oneOrTwo: '«{{first}} {{second}}» puede ser un número o dos. Escribe {{first}}{{second}} o {{first}} × {{second}}.',
   twoReadings:
     'Son dos lecturas, y aquí cabe una. Un seguimiento llamado Tensión arterial guarda las dos. Para dividir, empieza con =.',
   weightAndReps:

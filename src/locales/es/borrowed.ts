@@ -1,6 +1,9 @@
 import type en from '@/locales/en/borrowed';
 
 export default {
+  amounts: {
+    oneOrTwo: '«{{first}} {{second}}» puede ser un número o dos. Escribe {{first}}{{second}} o {{first}} × {{second}}.',
+  },
   attachments: {
     kinds: {
       photo: 'Foto',
@@ -13,6 +16,7 @@ export default {
     },
     open: 'Abrir la entrada: {{kinds}}',
   },
+  capture: { time: 'Hora', goal: { label: 'Meta' } },
   checkins: {
     start: 'Empezar rutina',
     startShort: 'Empezar',
@@ -65,5 +69,12 @@ export default {
     },
   },
   sources: { stale: 'Sin actualizar' },
+  timers: {
+    name: 'Cronómetro',
+    stopTimer: 'Parar cronómetro',
+    startTimer: 'Iniciar cronómetro',
+    stopFor: 'Parar el cronómetro de {{name}}',
+    startFor: 'Iniciar el cronómetro de {{name}}',
+  },
   units: { sized: '{{unit}} de {{size}}', stars: 'estrellas' },
 } satisfies typeof en;

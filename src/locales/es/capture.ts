@@ -10,7 +10,6 @@ export default {
   hourAgo: 'Hace una hora',
   changeTime: 'Cambiar la hora: {{when}}',
   date: 'Fecha',
-  time: 'Hora',
   otherZone: 'Hora local del lugar donde se anotó ({{zone}})',
   add: 'Sumar {{amount}}',
   subtract: 'Restar {{amount}}',
@@ -29,7 +28,6 @@ export default {
   textExample: 'Escribe una o dos líneas',
   noOptions: 'Este seguimiento aún no tiene opciones.',
   goal: {
-    label: 'Meta',
     day: 'Hoy',
     week: 'Esta semana',
     month: 'Este mes',

@@ -1,15 +1,10 @@
 import type en from '@/locales/en/timers';
 
 export default {
-  name: 'Cronómetro',
   title: 'Cronómetros',
   of: 'Cronómetro de {{name}}',
-  startFor: 'Iniciar el cronómetro de {{name}}',
-  stopFor: 'Parar el cronómetro de {{name}}',
   pauseFor: 'Pausar el cronómetro de {{name}}',
   resumeFor: 'Reanudar el cronómetro de {{name}}',
-  startTimer: 'Iniciar cronómetro',
-  stopTimer: 'Parar cronómetro',
   pause: 'Pausar',
   resume: 'Reanudar',
   paused: 'en pausa',
