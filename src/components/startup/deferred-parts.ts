@@ -1,4 +1,4 @@
-// This bundle holds all that the Dashboard and Trackers don't need. It isn't split further, because Metro moves
+// This bundle holds all that the Dashboard and Trackers don't need to be drawn. It isn't split further, because Metro moves
 // any code that two lazy bundles share into the start-up bundle.
 
 export { CaptureBadge } from '@/components/auto-capture/capture-badge';
