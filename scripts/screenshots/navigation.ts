@@ -40,6 +40,10 @@ export class Navigation {
     await this.page.goto(OUTSIDE_THE_APP);
   }
 
+  get isAppClosed(): boolean {
+    return this.page.url().endsWith(OUTSIDE_THE_APP);
+  }
+
   async open(path: string, preferences: object, mayBeLoading: boolean): Promise<void> {
     const { page } = this;
     const wanted = JSON.stringify(preferences);

@@ -57,8 +57,13 @@ export async function walk({ pass, leg, address, start, stops }: Walk, report: R
   context.on('request', (request) => {
     if (/^https?:/.test(request.url()) && !request.url().startsWith(address)) report.fault(where, request.url());
   });
-  const hear = (error: string): unknown =>
-    expectedErrors.some((expected) => expected.test(error)) || report.fault(where, error);
+  const heard = new Set<string>();
+  function hear(error: string): void {
+    // Chromium can report an error again after its page was left, when the next stop has begun.
+    if (heard.has(error) && shared.navigation.isAppClosed) return;
+    heard.add(error);
+    if (!expectedErrors.some((expected) => expected.test(error))) report.fault(where, error);
+  }
   context.on('console', (message) => message.type() === 'error' && hear(message.text()));
   context.on('weberror', (thrown) => hear(thrown.error().message));
 
