@@ -1,7 +1,5 @@
 // The router's own views add headers, safe areas and animations, which the browser's screens have no use for.
 
-import './scenes.css';
-
 import { sort } from 'd3-array';
 import { Navigator, TabRouter } from 'expo-router';
 import { Activity, useState, type ReactNode } from 'react';
@@ -12,19 +10,12 @@ import { Box } from '@/components/ui/primitives';
 import { PreloadedContext } from '@/context/current-page';
 
 import { usePreloading, withAskedParams, type StackState } from './preloading.web';
+import { Scene } from './scene.web';
 import { Tab } from './tab';
 import type { ScreenStackProps, TabSetProps } from './types';
 
 const STACK = { UNSTABLE_router: withAskedParams };
 const TAB_HISTORY = { backBehavior: 'fullHistory' } as const;
-
-function Scene({ focused, shown, children }: { focused: boolean; shown: boolean; children: ReactNode }): ReactNode {
-  return (
-    <div className="scene" aria-hidden={!focused} data-left={shown ? undefined : ''}>
-      {children}
-    </div>
-  );
-}
 
 function StackScenes({ isOverlay }: ScreenStackProps): ReactNode {
   const { state, descriptors, describe, NavigationContent } = Navigator.useContext();
