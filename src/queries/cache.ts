@@ -14,9 +14,10 @@ import { batchedReads } from './batch';
 import { watchChanges } from './changes';
 import type { Query, Reads } from './define';
 
-const COMMIT_SHOWN_MS = 40;
+/** Long enough for a slow phone, where closing the form first would only hold the answers up. */
+const COMMIT_SHOWN_MS = 150;
 /** A tab that isn't on show catches up after the one that is. */
-const HIDDEN_TAB_DELAY_MS = 250;
+export const HIDDEN_TAB_DELAY_MS = 250;
 
 /** An answer with the arguments that it is for. */
 export interface Answer<Data = unknown, Args = unknown> {

@@ -25,7 +25,7 @@ import type { Catalog } from '@/lib/catalog';
 import { groupBy } from '@/lib/collections';
 import { isLoggable, takesAmounts } from '@/lib/kinds';
 
-const QUIET_MS = 1000;
+const QUIET_MS = 500;
 const INPUTS = ['keydown', 'pointerdown', 'pointerup'];
 const NEVER = new Promise<never>(() => undefined);
 
@@ -38,7 +38,7 @@ function scenesFor({ trackers }: Catalog): ReactNode[] {
   const detail = trackers.slice(0, 1).map(({ id }) => <TrackerDetail key={id} id={id} days={undefined} />);
   // A computer has its editor preloaded.
   const editor = useLayout.getState().dense ? [] : [<NewTracker key="editor" />];
-  return [...forms, ...detail, ...editor];
+  return [...detail, ...forms, ...editor];
 }
 
 /** Logs an entry in a transaction that is never committed, so that a real save finds its statements prepared. */
