@@ -1,3 +1,5 @@
+// What the lock screen and the lock's settings do. It is apart from `lock.ts`, which every start loads.
+
 import { bytesToHex } from '@noble/hashes/utils.js';
 import { Platform } from 'react-native';
 

@@ -1,3 +1,5 @@
+// What a tracker's list of entries reads. It is apart from `entries.ts`, which a start doesn't load.
+
 import { loadFirstRows, type EntryView } from '@/db/repos/entries';
 import { loadEntryTotals } from '@/db/repos/entries-totals';
 import { loadEntryCounts } from '@/db/repos/entry-counts';
