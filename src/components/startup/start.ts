@@ -1,3 +1,5 @@
+import { ExpoRoot } from 'expo-router';
+
 import { loadDashboard } from '@/components/dashboard/bundle';
 import { pageToResume } from '@/components/nav/current-page';
 import { prefetchDetail } from '@/components/trackers/prefetch-detail';
@@ -24,14 +26,18 @@ const startsOnDashboard = (): boolean => DASHBOARD.test(firstPage());
 async function prefetchFirstScreen(app: App): Promise<void> {
   const { catalog, clock } = app.store;
   const calendar = calendarNow(catalog, clock, useLocale.getState());
+  // Nothing may be awaited between the queries below, or they would run one after another.
+  const dashboard = startsOnDashboard() && (await loadDashboard());
+  if (dashboard) void queryCache(app).prefetch(dashboard.firstQueries(catalog, calendar));
   const tracker = catalog.trackerById.get(TRACKER_SHOWN.exec(firstPage())?.[1] ?? '');
   if (tracker) prefetchDetail(app, tracker);
   everyOverview(app).follow(calendar);
-  if (startsOnDashboard()) void queryCache(app).prefetch((await loadDashboard()).firstQueries(catalog, calendar));
 }
 
 async function prepareToDraw(services: Services): Promise<void> {
   await Promise.allSettled([loadWords(services), loadFont(), loadIcons(), startsOnDashboard() && loadDashboard()]);
+  // A module runs when it is first used. The router's are slow, and the thread is idle until SQLite has started.
+  void ExpoRoot;
   if (![DASHBOARD, TRACKERS].some((page) => page.test(firstPage()))) void Promise.allSettled([loadParts()]);
 }
 

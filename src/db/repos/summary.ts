@@ -30,7 +30,7 @@ export async function loadSummary(
     return { whole: parts[DAYS_LEADING_UP], parts };
   }
   const range = span === 'all' ? await loadHistoryRange(reader, [tracker], today) : rangeOf(span, today, weekStart);
-  const [whole] = await loadSeries(reader, tracker, [range]);
   const { ranges } = timelineOf({ ...asShifted(span, calendar), calendar }, [tracker], range);
-  return { whole, parts: await loadSeries(reader, tracker, ranges) };
+  const [[whole], parts] = await Promise.all([[range], ranges].map((days) => loadSeries(reader, tracker, days)));
+  return { whole, parts };
 }
