@@ -14,7 +14,7 @@ test('a time of day is logged in one tap or from the system’s picker, for the 
   await tap('Log the current time to Bedtime');
   expect(await times()).toEqual([0.5, 23.5]);
   await open(`/trackers/${id}`);
-  expect(shown().join(' | ')).toMatch(/Average \| (00:00|12:00 AM)/);
+  expect(shown().join(' | ')).toMatch(/Average \| (00:00|12:00\sAM)/);
 });
 
 test('a check-in leaves a time blank until it is picked, and it can be cleared again', async () => {

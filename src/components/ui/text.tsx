@@ -70,8 +70,9 @@ function shortened(children: ReactNode, length: number): ReactNode {
   return Children.map(children, (child: ReactNode) => shortened(child, length));
 }
 
-/** Keeps "4,50 €" on one line. */
-const withMoneyWhole = (text: string): string => text.replace(/(\d) (?=[$\u20ac£])/g, '$1\u00a0');
+/** Keeps "4,50 €" and "7:30 PM" on one line. */
+const withFiguresWhole = (text: string): string =>
+  text.replace(/(\d) (?=[$\u20ac£]|[AP]M\b|[ap]\.\s?m\.)/g, '$1\u00a0');
 
 export function Text({
   variant = 'body',
@@ -103,6 +104,6 @@ export function Text({
       color !== undefined && { color },
       style,
     ],
-    children: typeof content === 'string' ? factsInOrder(withMoneyWhole(content)) : content,
+    children: typeof content === 'string' ? factsInOrder(withFiguresWhole(content)) : content,
   });
 }

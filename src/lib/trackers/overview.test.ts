@@ -77,6 +77,7 @@ test.each([
     { 1: [1200, 1250], 9: [1000] },
   ],
   ['Yes 2 · No 1 · Yes on 2 of 3 days', { kind: 'yesno' }, { 0: [1], 1: [0], 2: [1] }],
+  ['Yes 3 · No 0 · Yes on 2 of 2 due days', { kind: 'yesno' }, { 0: [1], 1: [1, 1] }],
   ['Ratings 2 · Average 4.5 of 5 · Latest 4 of 5', { kind: 'rating' }, { 0: [4], 1: [5] }],
   ['Entries 3 · Most often Stress · Latest Wine', choice, { 0: [0], 1: [1, 1] }],
 ])('a week sums up as “%s”', async (words, draft, entries) => {

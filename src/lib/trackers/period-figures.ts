@@ -85,7 +85,8 @@ export function periodFigures(
     yes: counted(totals.sum),
     no: counted(totals.count - totals.sum),
     slips: counted(totals.sum),
-    yesDays: keptDays,
+    // A yes on a day off is among the yeses but not among these days, which then need their name.
+    yesDays: days && totals.sum > days.kept ? kept((count) => t('trackers.dueDayCount', { count })) : keptDays,
     timesDone: keptDays,
     freeDays: keptDays,
     doses: kept((count) => t('trackers.doseCount', { count })),

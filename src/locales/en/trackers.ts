@@ -33,6 +33,8 @@ export default {
   twin: 'Same name',
   logTo: 'Log to {{name}}',
   logAmountTo: 'Log {{amount}} to {{name}}',
+  dueDayCount_one: '{{count, figure}} due day',
+  dueDayCount_other: '{{count, figure}} due days',
   doseCount_one: '{{count, figure}} dose',
   doseCount_other: '{{count, figure}} doses',
   figures: {

@@ -35,6 +35,8 @@ export default {
   twin: 'Repetido',
   logTo: 'Anotar en {{name}}',
   logAmountTo: 'Anotar {{amount}} en {{name}}',
+  dueDayCount_one: '{{count, figure}} día previsto',
+  dueDayCount_other: '{{count, figure}} días previstos',
   doseCount_one: '{{count, figure}} dosis',
   doseCount_other: '{{count, figure}} dosis',
   figures: {
