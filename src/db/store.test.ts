@@ -151,7 +151,7 @@ test('the batches of a long job share commits, and a save waits for one batch on
   store.subscribe(({ count }) => counts.push(count));
   const batches = Array.from({ length: 15 }, (_, index) => async (tx) => {
     await tx.createMany('entry', Array(100).fill(checkedEntry(tx, { trackerId: id, value: 1 })));
-    store.clock.advance(50);
+    store.clock.advance(100);
     if (index === 2) void act(store, logEntry, { trackerId: id, value: 1 });
   });
   await store.writeBatches(batches);
