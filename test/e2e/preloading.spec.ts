@@ -1,5 +1,6 @@
-import { option, paletteBox } from './support/palette';
+import { option, paletteBox, runInPalette } from './support/palette';
 import { log, openQuickLog } from './support/quick-log';
+import { test as releaseTest } from './support/release';
 import { button, dialog, expect, field, heading, test } from './support/test';
 import { openTracker } from './support/tracker-list';
 import { createTracker } from './support/trackers';
@@ -74,3 +75,29 @@ test('the save that is rehearsed after a start leaves no entry', async ({ page }
   await openQuickLog(page);
   await expect(dialog(page, 'Water')).toContainText('first');
 });
+
+releaseTest(
+  'a preloaded dialog that a shortcut opens while the app is locked waits for the PIN @desktop',
+  async ({ page }) => {
+    await page.addInitScript(() =>
+      Object.defineProperty(window, 'launchQueue', { value: { setConsumer: (launch) => (window.launch = launch) } }),
+    );
+    const pin = page.getByLabel('PIN', { exact: true });
+    await page.goto('/settings/privacy');
+    await page.getByRole('switch', { name: 'Lock Notchbook' }).click();
+    await pin.fill('2580');
+    await page.getByLabel('Repeat PIN').fill('2580');
+    await page.keyboard.press('Enter');
+    await expect(page.getByRole('dialog')).toBeHidden();
+    await rest(page);
+    await runInPalette(page, 'Lock now');
+    await expect(pin).toBeFocused();
+
+    await page.evaluate(() => window.launch({ targetURL: '/new-tracker', files: [] }));
+    await expect(page).toHaveURL(/new-tracker/);
+    await expect(heading(page, 'Notchbook is locked')).toBeVisible();
+    await expect(page.locator('[role=dialog]')).toHaveCount(1);
+    await page.keyboard.type('2580\n');
+    await expect(field(dialog(page, 'New tracker'), 'Name')).toBeFocused();
+  },
+);
