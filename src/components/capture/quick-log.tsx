@@ -3,7 +3,7 @@ import { useMemo, useState, type ReactNode } from 'react';
 
 import { useApp } from '@/context/app';
 import { prefillOf, withTextsAsInput, type LogPrefill } from '@/context/log-prefills';
-import { useCalendar, useCatalog, useLiveQuery, useT } from '@/hooks';
+import { useCalendar, useFormatContext, useLiveQuery, useT } from '@/hooks';
 import { useAtOpening } from '@/hooks/use-at-opening';
 import type { Tracker } from '@/lib/catalog';
 import { pairOf } from '@/lib/checkins/pairs';
@@ -24,10 +24,10 @@ export function QuickLog(): ReactNode {
   const [picked, setPicked] = useState<string>();
   const id = params.id === ANY_TRACKER ? picked : params.id;
   const prefill = prefillOf(params.prefill) ?? BLANK;
-  const catalog = useCatalog();
+  const { catalog, locale } = useFormatContext();
   const cache = queryCache(useApp());
   // A form that was preloaded starts again if what it started from has changed since.
-  const start = useAtOpening(() => `${cache.edition} ${params.prefill}`);
+  const start = useAtOpening(() => JSON.stringify([cache.edition, locale, params.prefill]));
   const pair = pairOf(catalog, { id: id ?? '' });
   // One number of a pair is logged with the other, unless a link or another app has brought something for it alone.
   if (pair && prefill.input === undefined && !prefill.photos && !prefill.texts)
